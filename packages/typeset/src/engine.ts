@@ -60,11 +60,9 @@ const output = new OutlinedSvg({
   fontCache: 'none',
   linebreaks: { inline: false },
 });
-// The extension looks for its labelled arrows, as in ->[heat], in a font that lacks them.
-for (const arrow of Object.values(MathJaxMhchemFontExtension.delimiters ?? {})) {
-  if (arrow.sizes) arrow.variants ??= [-1];
-}
 output.addExtension(MathJaxMhchemFontExtension);
+// A labelled arrow, as in ->[heat], is looked up in the normal font and not in the extension's.
+output.font.defineChars('normal', MathJaxMhchemFontExtension.chars!['-mhchem']!);
 
 const page = mathjax.document('', { InputJax: input, OutputJax: output });
 
