@@ -11,6 +11,13 @@ import { botany09 } from './bio1-09';
 import { botany10 } from './bio1-10';
 import { botany11 } from './bio1-11';
 import { botany12 } from './bio1-12';
+import { zoology01 } from './bio2-01';
+import { zoology02 } from './bio2-02';
+import { zoology03 } from './bio2-03';
+import { zoology04 } from './bio2-04';
+import { zoology05 } from './bio2-05';
+import { zoology06 } from './bio2-06';
+import { zoology07 } from './bio2-07';
 
 export const biologyTemplates: Template[] = [
   ...botany01,
@@ -25,4 +32,11 @@ export const biologyTemplates: Template[] = [
   ...botany10,
   ...botany11,
   ...botany12,
+  ...zoology01,
+  ...zoology02,
+  ...zoology03,
+  ...zoology04,
+  ...zoology05,
+  ...zoology06,
+  ...zoology07,
 ];
