@@ -18,6 +18,11 @@ import { zoology04 } from './bio2-04';
 import { zoology05 } from './bio2-05';
 import { zoology06 } from './bio2-06';
 import { zoology07 } from './bio2-07';
+import { zoology08 } from './bio2-08';
+import { zoology09 } from './bio2-09';
+import { zoology10 } from './bio2-10';
+import { zoology11 } from './bio2-11';
+import { zoology12 } from './bio2-12';
 
 export const biologyTemplates: Template[] = [
   ...botany01,
@@ -39,4 +44,9 @@ export const biologyTemplates: Template[] = [
   ...zoology05,
   ...zoology06,
   ...zoology07,
+  ...zoology08,
+  ...zoology09,
+  ...zoology10,
+  ...zoology11,
+  ...zoology12,
 ];
