@@ -1,0 +1,156 @@
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"district" text,
+	"target_tracks" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"language" text DEFAULT 'bn' NOT NULL,
+	"is_editor" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "chapters" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text NOT NULL,
+	"position" integer NOT NULL,
+	"subject_id" text NOT NULL,
+	"part" integer,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"starter_hash" text
+);
+--> statement-breakpoint
+CREATE TABLE "packs" (
+	"id" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"ref_id" text NOT NULL,
+	"version" text NOT NULL,
+	"gzipped" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "paper_slots" (
+	"paper_id" text NOT NULL,
+	"position" integer NOT NULL,
+	"number" integer NOT NULL,
+	"question_id" text,
+	"state" text DEFAULT 'scored' NOT NULL,
+	CONSTRAINT "paper_slots_paper_id_position_pk" PRIMARY KEY("paper_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "papers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"track" text NOT NULL,
+	"institution" text NOT NULL,
+	"unit" text,
+	"year" integer,
+	"duration_min" integer NOT NULL,
+	"mark_hundredths" integer NOT NULL,
+	"negative_hundredths" integer NOT NULL,
+	"follows_exam" boolean DEFAULT true NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"starter_hash" text
+);
+--> statement-breakpoint
+CREATE TABLE "subjects" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text NOT NULL,
+	"position" integer NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"starter_hash" text
+);
+--> statement-breakpoint
+CREATE TABLE "tips" (
+	"id" text PRIMARY KEY NOT NULL,
+	"subject_id" text NOT NULL,
+	"chapter_id" text,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"title_en" text,
+	"body_en" text,
+	"removed" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"starter_hash" text
+);
+--> statement-breakpoint
+CREATE TABLE "counters" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "allowances" (
+	"key" text PRIMARY KEY NOT NULL,
+	"spent" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "figures" (
+	"id" text PRIMARY KEY NOT NULL,
+	"media_type" text NOT NULL,
+	"data" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "formulas" (
+	"tex_hash" text PRIMARY KEY NOT NULL,
+	"formula" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "glyphs" (
+	"id" text PRIMARY KEY NOT NULL,
+	"outline" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "questions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"status" text NOT NULL,
+	"chapter_id" text,
+	"text" text NOT NULL,
+	"options" jsonb NOT NULL,
+	"correct_index" integer,
+	"explanation" text NOT NULL,
+	"detail" text,
+	"shortcut" text,
+	"en" jsonb,
+	"difficulty" text DEFAULT 'medium' NOT NULL,
+	"figure_id" text,
+	"template_id" text,
+	"credit" text,
+	"problems" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"voided" boolean DEFAULT false NOT NULL,
+	"owner_id" text,
+	"created_by" text,
+	"identity" text NOT NULL,
+	"gist" text NOT NULL,
+	"search_text" text NOT NULL,
+	"revision" integer NOT NULL,
+	"correction" integer,
+	"starter_hash" text,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chapters" ADD CONSTRAINT "chapters_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paper_slots" ADD CONSTRAINT "paper_slots_paper_id_papers_id_fk" FOREIGN KEY ("paper_id") REFERENCES "public"."papers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tips" ADD CONSTRAINT "tips_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tips" ADD CONSTRAINT "tips_chapter_id_chapters_id_fk" FOREIGN KEY ("chapter_id") REFERENCES "public"."chapters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_chapter_id_chapters_id_fk" FOREIGN KEY ("chapter_id") REFERENCES "public"."chapters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "paper_slots_question_id_index" ON "paper_slots" USING btree ("question_id");--> statement-breakpoint
+CREATE INDEX "questions_chapter_id_status_index" ON "questions" USING btree ("chapter_id","status");--> statement-breakpoint
+CREATE INDEX "questions_status_updated_at_index" ON "questions" USING btree ("status","updated_at");--> statement-breakpoint
+CREATE INDEX "questions_identity_index" ON "questions" USING btree ("identity");--> statement-breakpoint
+CREATE INDEX "questions_gist_index" ON "questions" USING btree ("gist");--> statement-breakpoint
+CREATE INDEX "questions_correction_index" ON "questions" USING btree ("correction") WHERE "questions"."correction" is not null;--> statement-breakpoint
+CREATE INDEX "questions_owner_id_index" ON "questions" USING btree ("owner_id") WHERE "questions"."owner_id" is not null;--> statement-breakpoint
+CREATE INDEX "questions_created_by_index" ON "questions" USING btree ("created_by") WHERE "questions"."created_by" is not null;
