@@ -16,7 +16,7 @@ const organelles = facts({
     ],
     [
       ['রাইবোসোম', 'A ribosome'],
-      ['পেপটাইড বন্ধন গড়ে', 'forms peptide bonds'],
+      ['সাইটোসলে পেপটাইড বন্ধন গড়ে', 'forms peptide bonds in the cytosol'],
       ['এটি mRNA পড়ে প্রোটিন বানায়।', 'It reads mRNA to build protein.'],
     ],
     [
@@ -41,7 +41,7 @@ const organelles = facts({
     ],
     [
       ['নিউক্লিওলাস', 'The nucleolus'],
-      ['rRNA তৈরি করে', 'makes rRNA'],
+      ['নিউক্লিয়াসে rRNA তৈরি করে', 'makes rRNA in the nucleus'],
       ['রাইবোসোমের উপএকক এখানে গড়ে ওঠে।', 'Ribosomal subunits are assembled there.'],
     ],
     [

@@ -84,7 +84,7 @@ const disorders = facts({
   statement: ['{fact} {term} হয়।', '{term} results from {fact}.'],
   rows: [
     [
-      ['বামনত্ব', 'Pituitary dwarfism'],
+      ['পিটুইটারি বামনত্ব', 'Pituitary dwarfism'],
       ['শৈশবে গ্রোথ হরমোন কমলে', 'too little growth hormone in childhood'],
       ['লম্বা অস্থি যথেষ্ট বাড়ে না।', 'The long bones grow too little.'],
     ],
@@ -114,9 +114,9 @@ const disorders = facts({
       ['মুখ গোল হয় ও পেটে চর্বি জমে।', 'The face rounds and belly fat gathers.'],
     ],
     [
-      ['ডায়াবেটিস মেলিটাস', 'Diabetes mellitus'],
-      ['ইনসুলিন কমলে', 'too little insulin'],
-      ['কোষ গ্লুকোজ নিতে পারে না।', 'Cells fail to take up glucose.'],
+      ['দানবত্ব', 'Gigantism'],
+      ['শৈশবে গ্রোথ হরমোন বাড়লে', 'too much growth hormone in childhood'],
+      ['লম্বা অস্থি অতিরিক্ত বাড়ে।', 'The long bones grow too much.'],
     ],
     [
       ['ডায়াবেটিস ইনসিপিডাস', 'Diabetes insipidus'],
@@ -129,14 +129,14 @@ const disorders = facts({
       ['হাত কাঁপে ও চলন ধীর হয়।', 'It brings tremor and slow movement.'],
     ],
     [
-      ['গ্লুকোমা', 'Glaucoma'],
-      ['চোখের ভেতরের চাপ বাড়লে', 'high pressure inside the eye'],
-      ['চাপে অপটিক স্নায়ুর ক্ষতি হয়।', 'The pressure harms the optic nerve.'],
+      ['মায়োপিয়া', 'Myopia'],
+      ['অক্ষিগোলক বেশি লম্বা হলে', 'too long an eyeball'],
+      ['দূরের বস্তুর প্রতিবিম্ব রেটিনার সামনে পড়ে।', 'Distant objects focus in front of the retina.'],
     ],
     [
-      ['ছানি', 'Cataract'],
-      ['চোখের লেন্স ঘোলা হলে', 'clouding of the lens'],
-      ['আলো রেটিনায় ঠিকমতো পৌঁছায় না।', 'Light no longer reaches the retina clearly.'],
+      ['হাইপারমেট্রোপিয়া', 'Hypermetropia'],
+      ['অক্ষিগোলক বেশি খাটো হলে', 'too short an eyeball'],
+      ['কাছের বস্তুর প্রতিবিম্ব রেটিনার পেছনে পড়ে।', 'Near objects focus behind the retina.'],
     ],
     [
       ['রাতকানা', 'Night blindness'],

@@ -11,7 +11,7 @@ const reproductiveParts = facts({
   rows: [
     [
       ['সার্টলি কোষ', 'A Sertoli cell'],
-      ['বর্ধনশীল শুক্রাণুকে পুষ্টি দেয়', 'nourishes developing sperm'],
+      ['স্পার্মাটিডকে পুষ্টি দেয়', 'nourishes spermatids'],
       ['এটি সেমিনিফেরাস নালিকায় থাকে।', 'It lies in a seminiferous tubule.'],
     ],
     [
@@ -21,8 +21,11 @@ const reproductiveParts = facts({
     ],
     [
       ['এপিডিডাইমিস', 'The epididymis'],
-      ['শুক্রাণু জমা রাখে', 'stores sperm'],
-      ['এখানে শুক্রাণু চলনক্ষম হয়।', 'Sperm gain the power to swim there.'],
+      ['প্যাঁচানো নালিতে শুক্রাণুকে চলনক্ষম করে', 'matures sperm in a coiled duct'],
+      [
+        'এটি শুক্রাশয়ের গায়ে থেকে শুক্রাণু জমাও রাখে।',
+        'It lies against the testis and also stores sperm.',
+      ],
     ],
     [
       ['স্ক্রোটাম', 'The scrotum'],

@@ -64,9 +64,9 @@ const defenders = facts({
       ['আটকে পড়া জীবাণু এভাবে বেরিয়ে যায়।', 'Trapped germs leave with it.'],
     ],
     [
-      ['প্লীহা', 'The spleen'],
-      ['রক্ত ছেঁকে জীর্ণ কণিকা সরায়', 'filters worn cells from blood'],
-      ['এটি বৃহত্তম লসিকা অঙ্গ।', 'It is the largest lymphoid organ.'],
+      ['ফাইব্রিন', 'Fibrin'],
+      ['জাল বুনে ক্ষতের মুখ আটকায়', 'seals a wound with a mesh'],
+      ['জমাট রক্ত জীবাণুর ঢোকার পথ বন্ধ করে।', 'The clot shuts germs out.'],
     ],
   ],
 });
