@@ -1,13 +1,14 @@
 import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import type { Template } from '../kit/template';
-import { WHAT_IT_IS } from './phrasing';
 
 const biomolecules = facts({
   id: 'bio1-03-biomolecules',
   chapterId: 'bio1-03',
   difficulty: 'medium',
-  ...WHAT_IT_IS,
+  ask: ['{term} কী?', '{term} is which of these?'],
+  askBack: ['নিচের কোনটি {fact}?', 'Which of these is {fact}?'],
+  statement: ['{term} {fact}।', '{term} is {fact}.'],
   rows: [
     [
       ['ফ্রুক্টোজ', 'Fructose'],

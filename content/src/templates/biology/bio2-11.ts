@@ -71,7 +71,8 @@ const dihybridCross = calculation({
   },
   // In sixteenths.
   answer: ({ odds }) => odds[0]! * odds[1]!,
-  slips: ({ odds }, answer) => [4 * (odds[0]! + odds[1]!), 2 * answer, 1, 3, 9],
+  slips: ({ odds }, answer) =>
+    [4 * (odds[0]! + odds[1]!), 2 * answer, 1, 3, 9].filter((it) => it < 16),
   holds({ mother, father, child }, sixteenths) {
     const alleles = (text: string): string => [...text].sort().join('');
     const square = gametesOf(mother).flatMap((egg) =>
