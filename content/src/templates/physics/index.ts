@@ -13,6 +13,13 @@ import { thermodynamics } from './phy2-01';
 import { staticElectricity } from './phy2-02';
 import { currentElectricity } from './phy2-03';
 import { magnetism } from './phy2-04';
+import { induction } from './phy2-05';
+import { geometricalOptics } from './phy2-06';
+import { physicalOptics } from './phy2-07';
+import { modernPhysics } from './phy2-08';
+import { nuclearPhysics } from './phy2-09';
+import { electronics } from './phy2-10';
+import { astronomy } from './phy2-11';
 
 export const physicsTemplates: Template[] = [
   ...measurement,
@@ -29,4 +36,11 @@ export const physicsTemplates: Template[] = [
   ...staticElectricity,
   ...currentElectricity,
   ...magnetism,
+  ...induction,
+  ...geometricalOptics,
+  ...physicalOptics,
+  ...modernPhysics,
+  ...nuclearPhysics,
+  ...electronics,
+  ...astronomy,
 ];
