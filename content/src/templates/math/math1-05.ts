@@ -81,7 +81,7 @@ const alikeObjects = calculation({
     return {
       text: [
         `${red}টি লাল, ${green}টি সবুজ ও ${white}টি সাদা পতাকার সবগুলো এক সারিতে কত উপায়ে সাজানো যায়? (একই রঙের পতাকাগুলো অভিন্ন)`,
-        `In how many ways can ${red} red, ${green} green and ${white} white flags all be set in a row? (Flags of one colour are identical.)`,
+        `In how many ways can ${red} red, ${green} green and ${white} white ${white === 1 ? 'flag' : 'flags'} all be set in a row? (Flags of one colour are identical.)`,
       ],
       explanation: [
         'অভিন্ন পতাকাগুলো নিজেদের মধ্যে জায়গা বদলালে নতুন বিন্যাস হয় না, তাই প্রতিটি রঙের সংখ্যার ফ্যাক্টোরিয়াল দিয়ে ভাগ করতে হয়।',

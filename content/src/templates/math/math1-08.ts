@@ -47,7 +47,7 @@ const composite = calculation({
       ],
       detail: steps(
         f`g(${x}) = ${a * x + b}`,
-        f`f(${a * x + b}) = ${terms([(a * x + b) ** 2, ''], [c, ''])} = ${answer}`,
+        f`f(${a * x + b}) = ${(a * x + b) ** 2} ${c < 0 ? '-' : '+'} ${Math.abs(c)} = ${answer}`,
       ),
     };
   },
