@@ -1,0 +1,36 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND = '#5A55D9';
+const APP_ID = 'app.medha.candidate';
+
+const config: ExpoConfig = {
+  name: 'Medha',
+  slug: 'medha',
+  version: '0.1.0',
+  scheme: 'medha',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      backgroundColor: BRAND,
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+    },
+  },
+  web: { output: 'single', lang: 'bn', favicon: './assets/icon.png' },
+  plugins: [
+    // In a browser each route's code is fetched when it is first opened.
+    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-font',
+    'expo-localization',
+    'expo-sqlite',
+  ],
+  experiments: { baseUrl: '/app', typedRoutes: true },
+};
+
+export default config;

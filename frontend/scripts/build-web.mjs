@@ -1,0 +1,49 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+import { generateSW } from 'workbox-build';
+
+import { expo } from './expo.mjs';
+
+const OUT = 'dist';
+const COMPRESSIBLE = /\.(m?js|css|html|json|wasm|ttf|svg)$/;
+
+async function writeServiceWorker() {
+  const { warnings } = await generateSW({
+    globDirectory: OUT,
+    globPatterns: [
+      '**/*.{js,mjs,css,html,wasm,ttf}',
+      'manifest.json',
+      'icon-192.png',
+      'favicon.ico',
+    ],
+    // Fonts and wasm are exported under a folder named node_modules, which is ignored by default.
+    globIgnores: [],
+    swDest: join(OUT, 'sw.js'),
+    navigateFallback: 'index.html',
+    // A hash in the name lets the worker reuse the page's own download.
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    inlineWorkboxRuntime: true,
+    cleanupOutdatedCaches: true,
+    clientsClaim: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function precompress(path) {
+  const bytes = await readFile(path);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
+  await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, { params }));
+}
+
+expo(`export -p web --output-dir ${OUT} ${process.argv.slice(2).join(' ')}`);
+await writeServiceWorker();
+const files = await readdir(OUT, { recursive: true });
+await Promise.all(
+  files.filter((file) => COMPRESSIBLE.test(file)).map((file) => precompress(join(OUT, file))),
+);

@@ -1,0 +1,28 @@
+import type { Phrases } from '../phrase';
+
+export const common = {
+  appName: ['মেধা', 'Medha'],
+  home: ['হোম', 'Home'],
+  practice: ['অনুশীলন', 'Practice'],
+  bank: ['প্রশ্নব্যাংক', 'Bank'],
+  tournaments: ['টুর্নামেন্ট', 'Tournaments'],
+  progress: ['অগ্রগতি', 'Progress'],
+  back: ['ফিরে যান', 'Back'],
+  close: ['বন্ধ করুন', 'Close'],
+  cancel: ['বাতিল', 'Cancel'],
+  continue: ['এগিয়ে যান', 'Continue'],
+  done: ['সম্পন্ন', 'Done'],
+  save: ['সংরক্ষণ করুন', 'Save'],
+  delete: ['মুছুন', 'Delete'],
+  undo: ['ফিরিয়ে আনুন', 'Undo'],
+  retry: ['আবার চেষ্টা করুন', 'Try again'],
+  all: ['সব', 'All'],
+  choose: ['বেছে নিন', 'Choose'],
+  search: ['খুঁজুন', 'Search'],
+  clearSearch: ['লেখা মুছুন', 'Clear search'],
+  noMatch: ['কিছু পাওয়া যায়নি', 'Nothing matches'],
+  loading: ['লোড হচ্ছে', 'Loading'],
+  failed: ['কিছু একটা সমস্যা হয়েছে', 'Something went wrong'],
+  figure: ['প্রশ্নের চিত্র', 'Figure for the question'],
+  questions: ['{{count}}টি প্রশ্ন', '{{count}} questions', '{{count}} question'],
+} satisfies Phrases;

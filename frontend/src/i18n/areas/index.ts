@@ -1,0 +1,12 @@
+export { bookmarks } from './bookmarks';
+export { boot } from './boot';
+export { common } from './common';
+export { failure } from './failure';
+export { mistakes } from './mistakes';
+export { onboarding } from './onboarding';
+export { practice } from './practice';
+export { question } from './question';
+export { quiz } from './quiz';
+export { result } from './result';
+export { time } from './time';
+export { track } from './track';

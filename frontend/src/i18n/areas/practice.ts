@@ -1,0 +1,37 @@
+import type { Phrases } from '../phrase';
+
+export const practice = {
+  subjects: ['বিষয়', 'Subjects'],
+  noSubjects: ['এখনো কোনো বিষয় যোগ হয়নি', 'No subjects yet'],
+  chapters: ['{{count}}টি অধ্যায়', '{{count}} chapters', '{{count}} chapter'],
+  firstPaper: ['১ম পত্র', '1st paper'],
+  secondPaper: ['২য় পত্র', '2nd paper'],
+  unseen: ['{{count}}টি নতুন', '{{count}} new'],
+  allSeen: ['সব দেখা হয়েছে', 'All seen'],
+  accuracy: ['{{percent}} সঠিক', '{{percent}} correct'],
+  offline: ['অফলাইনে আছে', 'Available offline'],
+  tips: ['টিপস ও শর্টকাট', 'Tips and shortcuts'],
+  tipCount: ['{{count}}টি কৌশল', '{{count}} tips', '{{count}} tip'],
+  several: ['একাধিক অধ্যায়', 'Several chapters'],
+  selectAll: ['সব বেছে নিন', 'Select all'],
+  chooseChapters: ['অধ্যায় বেছে নিন', 'Choose chapters'],
+  practiseChosen: [
+    '{{count}}টি অধ্যায় থেকে অনুশীলন',
+    'Practise {{count}} chapters',
+    'Practise {{count}} chapter',
+  ],
+  size: ['কয়টি প্রশ্ন', 'How many questions'],
+  mode: ['ধরন', 'Mode'],
+  study: ['পড়ার মোড', 'Study'],
+  studyHelp: ['প্রতিটি উত্তরের পরেই ব্যাখ্যা', 'The explanation after each answer'],
+  test: ['পরীক্ষার মোড', 'Test'],
+  testHelp: ['সময় {{time}}, শেষে ফলাফল', '{{time}} on the clock, review at the end'],
+  pastOnly: ['শুধু বিগত বছরের প্রশ্ন', 'Past questions only'],
+  noPast: ['এখানে এখনো বিগত বছরের প্রশ্ন যোগ হয়নি', 'None has been added here yet'],
+  short: [
+    'এখানে {{count}}টি প্রশ্ন আছে, তাই কুইজটি ছোট হবে।',
+    'There are {{count}} questions here, so the quiz will be shorter.',
+    'There is only one question here.',
+  ],
+  start: ['শুরু করুন', 'Start'],
+} satisfies Phrases;

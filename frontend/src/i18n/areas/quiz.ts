@@ -1,0 +1,63 @@
+import type { Phrases } from '../phrase';
+
+export const quiz = {
+  position: ['প্রশ্ন {{number}}/{{total}}', 'Question {{number}}/{{total}}'],
+  answeredOf: [
+    '{{total}}টির মধ্যে {{answered}}টির উত্তর দেওয়া হয়েছে',
+    '{{answered}} of {{total}} answered',
+  ],
+  timeLeft: ['বাকি সময়', 'Time left'],
+  previous: ['আগের প্রশ্ন', 'Previous'],
+  next: ['পরের প্রশ্ন', 'Next'],
+  submit: ['জমা দিন', 'Submit'],
+  clear: ['উত্তর মুছুন', 'Clear answer'],
+  flag: ['পরে দেখার জন্য চিহ্ন দিন', 'Flag for review'],
+  grid: ['সব প্রশ্ন', 'All questions'],
+  answered: ['উত্তর দেওয়া', 'Answered'],
+  unanswered: ['উত্তর বাকি', 'Unanswered'],
+  flagged: ['চিহ্নিত', 'Flagged'],
+  rightVerdict: ['সঠিক হয়েছে!', 'Correct!'],
+  wrongVerdict: ['ভুল হয়েছে। সঠিক উত্তর {{letter}}', 'Wrong. The answer is {{letter}}'],
+  voidVerdict: ['প্রশ্নটি বাতিল, তাই নম্বরে ধরা হবে না', 'This question is voided and not scored'],
+  short: [
+    '{{requested}}টি চেয়েছিলেন; এখানে {{count}}টি প্রশ্ন আছে, সবগুলোই দেওয়া হলো।',
+    'You asked for {{requested}}. There are {{count}} questions here, so you have them all.',
+    'You asked for {{requested}}. There is only one question here.',
+  ],
+  confirmTitle: ['উত্তর জমা দেবেন?', 'Submit your answers?'],
+  confirmUnanswered: [
+    '{{count}}টি প্রশ্নের উত্তর দেননি।',
+    '{{count}} questions are unanswered.',
+    '{{count}} question is unanswered.',
+  ],
+  confirmAllAnswered: ['সব প্রশ্নের উত্তর দিয়েছেন।', 'Every question is answered.'],
+  confirmFlagged: [
+    '{{count}}টিতে চিহ্ন দেওয়া আছে।',
+    '{{count}} are flagged.',
+    '{{count}} is flagged.',
+  ],
+  confirmFinal: ['জমা দিলে আর বদলানো যাবে না।', 'You cannot change them afterwards.'],
+  keepGoing: ['চালিয়ে যান', 'Keep going'],
+  leave: ['বেরিয়ে যান', 'Leave'],
+  leaveTitle: ['এখন বেরিয়ে যাবেন?', 'Leave for now?'],
+  leaveSaved: [
+    'আপনার উত্তরগুলো জমা আছে। পরে এখান থেকেই শুরু করতে পারবেন।',
+    'Your answers are saved. You can pick up from here later.',
+  ],
+  leaveTimed: [
+    'আপনার উত্তরগুলো জমা আছে, তবে ঘড়ি চলতে থাকবে। সময় শেষ হলে উত্তর নিজে থেকেই জমা হবে।',
+    'Your answers are saved, but the clock keeps running. They are submitted when time runs out.',
+  ],
+  later: ['পরে করব', 'Continue later'],
+  finishNow: ['এখনই শেষ করুন', 'Finish now'],
+  notSaved: [
+    'শেষ উত্তরটি সংরক্ষণ করা যায়নি। {{reason}}',
+    'Your last answer could not be saved. {{reason}}',
+  ],
+  resume: ['যেখানে থেমেছিলেন', 'Continue practice'],
+  practice: ['অনুশীলন', 'Practice'],
+  paper: ['প্রশ্নপত্র', 'Paper'],
+  tournament: ['টুর্নামেন্ট', 'Tournament'],
+  ai: ['তৈরি করা সেট', 'Generated set'],
+  revision: ['রিভিশন', 'Revision'],
+} satisfies Phrases;

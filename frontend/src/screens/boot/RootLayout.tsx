@@ -1,0 +1,50 @@
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+
+import { Appearance } from '@/components/shell/Appearance';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Toaster } from '@/components/ui/Toaster';
+import { DataProvider } from '@/hooks/DataProvider';
+import { useFirstLaunchGuard } from '@/hooks/useFirstLaunch';
+import { keepAppOffline } from '@/lib/offlineCopy';
+import { useColors } from '@/theme';
+import { FONT_FILES } from '@/theme/fontFiles';
+
+import { Splash, StorageFailureScreen } from './BootScreens';
+
+void SplashScreen.preventAutoHideAsync();
+
+function App(): ReactElement {
+  const colors = useColors();
+  useFirstLaunchGuard();
+  useEffect(() => {
+    SplashScreen.hide();
+    keepAppOffline();
+  }, []);
+  return (
+    <>
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+      />
+      <Toaster />
+      <ConfirmDialog />
+    </>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  // If the fonts fail, the system's take their place.
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  return (
+    <Appearance>
+      <DataProvider
+        fallback={<Splash />}
+        renderFailure={(reason, retry) => <StorageFailureScreen reason={reason} onRetry={retry} />}
+      >
+        {fontsLoaded || fontError ? <App /> : <Splash />}
+      </DataProvider>
+    </Appearance>
+  );
+}
