@@ -4,6 +4,14 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"salt" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" text PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
@@ -14,6 +22,31 @@ CREATE TABLE "users" (
 	"is_editor" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"user_id" text NOT NULL,
+	"change" integer NOT NULL,
+	"id" text NOT NULL,
+	"kind" text NOT NULL,
+	"mode" text NOT NULL,
+	"ref_id" text,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"mark_hundredths" integer NOT NULL,
+	"negative_hundredths" integer NOT NULL,
+	"answers" jsonb NOT NULL,
+	CONSTRAINT "attempts_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "masteries" (
+	"user_id" text NOT NULL,
+	"change" integer NOT NULL,
+	"id" text NOT NULL,
+	"question_id" text NOT NULL,
+	"covers" jsonb NOT NULL,
+	"undone" boolean NOT NULL,
+	CONSTRAINT "masteries_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "chapters" (
@@ -137,7 +170,36 @@ CREATE TABLE "questions" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ai_sets" (
+	"user_id" text NOT NULL,
+	"change" integer NOT NULL,
+	"id" text PRIMARY KEY NOT NULL,
+	"record" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bookmarks" (
+	"user_id" text NOT NULL,
+	"change" integer NOT NULL,
+	"question_id" text NOT NULL,
+	"starred" boolean NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "bookmarks_user_id_question_id_pk" PRIMARY KEY("user_id","question_id")
+);
+--> statement-breakpoint
+CREATE TABLE "change_counters" (
+	"user_id" text PRIMARY KEY NOT NULL,
+	"value" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "held_questions" (
+	"user_id" text NOT NULL,
+	"question_id" text NOT NULL,
+	CONSTRAINT "held_questions_user_id_question_id_pk" PRIMARY KEY("user_id","question_id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "masteries" ADD CONSTRAINT "masteries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chapters" ADD CONSTRAINT "chapters_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paper_slots" ADD CONSTRAINT "paper_slots_paper_id_papers_id_fk" FOREIGN KEY ("paper_id") REFERENCES "public"."papers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tips" ADD CONSTRAINT "tips_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -145,7 +207,14 @@ ALTER TABLE "tips" ADD CONSTRAINT "tips_chapter_id_chapters_id_fk" FOREIGN KEY (
 ALTER TABLE "questions" ADD CONSTRAINT "questions_chapter_id_chapters_id_fk" FOREIGN KEY ("chapter_id") REFERENCES "public"."chapters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_sets" ADD CONSTRAINT "ai_sets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_counters" ADD CONSTRAINT "change_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "held_questions" ADD CONSTRAINT "held_questions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "attempts_user_id_change_index" ON "attempts" USING btree ("user_id","change");--> statement-breakpoint
+CREATE INDEX "attempts_user_id_submitted_at_index" ON "attempts" USING btree ("user_id","submitted_at");--> statement-breakpoint
+CREATE INDEX "masteries_user_id_change_index" ON "masteries" USING btree ("user_id","change");--> statement-breakpoint
 CREATE INDEX "paper_slots_question_id_index" ON "paper_slots" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "questions_chapter_id_status_index" ON "questions" USING btree ("chapter_id","status");--> statement-breakpoint
 CREATE INDEX "questions_status_updated_at_index" ON "questions" USING btree ("status","updated_at");--> statement-breakpoint
@@ -153,4 +222,6 @@ CREATE INDEX "questions_identity_index" ON "questions" USING btree ("identity");
 CREATE INDEX "questions_gist_index" ON "questions" USING btree ("gist");--> statement-breakpoint
 CREATE INDEX "questions_correction_index" ON "questions" USING btree ("correction") WHERE "questions"."correction" is not null;--> statement-breakpoint
 CREATE INDEX "questions_owner_id_index" ON "questions" USING btree ("owner_id") WHERE "questions"."owner_id" is not null;--> statement-breakpoint
-CREATE INDEX "questions_created_by_index" ON "questions" USING btree ("created_by") WHERE "questions"."created_by" is not null;
+CREATE INDEX "questions_created_by_index" ON "questions" USING btree ("created_by") WHERE "questions"."created_by" is not null;--> statement-breakpoint
+CREATE INDEX "ai_sets_user_id_change_index" ON "ai_sets" USING btree ("user_id","change");--> statement-breakpoint
+CREATE INDEX "bookmarks_user_id_change_index" ON "bookmarks" USING btree ("user_id","change");

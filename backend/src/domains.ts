@@ -1,9 +1,15 @@
+import { accountRoutes } from './accounts/routes';
+import { attemptRoutes } from './attempts/routes';
 import { bankRoutes } from './bank/routes';
 import type { Api } from './http/api';
 import { systemRoutes } from './http/systemRoutes';
 import type { Services } from './services';
+import { syncRoutes } from './sync/routes';
 
 export const domains: ((api: Api, services: Services) => void | Promise<void>)[] = [
   systemRoutes,
   bankRoutes,
+  accountRoutes,
+  attemptRoutes,
+  syncRoutes,
 ];

@@ -1,5 +1,5 @@
 import type { Track } from '@medha/core/bank/exams';
-import { boolean, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { instant } from '../db/columns';
 
@@ -26,5 +26,13 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+export const signInCodes = pgTable('sign_in_codes', {
+  email: text().primaryKey(),
+  salt: text().notNull(),
+  codeHash: text().notNull(),
+  triesLeft: integer().notNull(),
+  expiresAt: instant().notNull(),
+});
 
 export type User = typeof users.$inferSelect;

@@ -10,6 +10,7 @@ const list = <T>(item: z.ZodType<T, string>): z.ZodType<T[]> =>
 const address = (protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> =>
   z.url({ protocol, error: `must be an address such as ${example}` }).optional();
 
+const GOOGLE_KEYS = 'https://www.googleapis.com/oauth2/v3/certs';
 const PORT_RANGE = 'must be a whole number from 0 to 65535';
 
 const schema = z
@@ -27,6 +28,7 @@ const schema = z
     MAIL_FROM: z.string().default('Medha <no-reply@localhost>'),
     EDITOR_EMAILS: list(z.email('must be email addresses, separated by commas').toLowerCase()),
     GOOGLE_CLIENT_IDS: list(z.string()),
+    GOOGLE_KEYS_URL: address(/^https?$/, GOOGLE_KEYS).default(GOOGLE_KEYS),
     AI_BASE_URL: address(/^https?$/, 'http://127.0.0.1:8080/v1'),
     AI_MODEL: z.string().optional(),
     AUTO_TOURNAMENTS: z.stringbool('must be on or off').default(true),
