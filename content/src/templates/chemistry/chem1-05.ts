@@ -86,8 +86,8 @@ const ingredient = facts({
   id: 'chem1-05-ingredient',
   chapterId,
   difficulty: 'medium',
-  ask: ['{term} কী কাজ করে?', 'What does {term} do?'],
-  statement: ['{term} {fact}।', 'The job of {term}: it {fact}.'],
+  ask: ['{term} প্রধানত কী কাজ করে?', 'What does {term} mainly do?'],
+  statement: ['{term} প্রধানত {fact}।', 'The {term} mainly {fact}.'],
   rows: [
     [
       ['কোল্ড ক্রিমে বোরাক্স', 'borax in cold cream'],
