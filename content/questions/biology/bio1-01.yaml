@@ -11,10 +11,10 @@
 
 - id: bio1-01-02
   difficulty: easy
-  text: 'অনুবাদ শুরুর সংকেত দেয় কোন কোডন?'
+  text: 'ট্রান্সলেশন শুরুর সংকেত দেয় কোন কোডন?'
   options: ['UGA', 'UAA', 'UAG', 'AUG']
   answer: D
-  explanation: 'AUG মেথিওনিন নির্দেশ করে অনুবাদ শুরু করায়। UAA, UAG ও UGA সমাপ্তি কোডন।'
+  explanation: 'AUG মেথিওনিন নির্দেশ করে ট্রান্সলেশন শুরু করায়। UAA, UAG ও UGA সমাপ্তি কোডন।'
   en:
     text: 'Which codon signals the start of translation?'
     explanation: 'AUG codes for methionine and starts translation. UAA, UAG and UGA are stop codons.'
@@ -128,7 +128,7 @@
 
 - id: bio1-01-11
   difficulty: hard
-  text: 'একটি DNA অণু তেজস্ক্রিয় নিউক্লিওটাইডের মাধ্যমে পরপর 3 বার অনুলিপিত হলো। কত শতাংশ অণুতে আদি সূত্র থাকবে?'
+  text: 'একটি DNA অণু তেজস্ক্রিয় নিউক্লিওটাইড ব্যবহার করে পরপর 3 বার অনুলিপিত হলো। কত শতাংশ অণুতে আদি সূত্র থাকবে?'
   options: ['12.5%', '25%', '50%', '75%']
   answer: B
   explanation: 'অনুলিপন অর্ধসংরক্ষণশীল, তাই আদি সূত্র দুটি সব সময় দুটি আলাদা অণুতে থাকে।'

@@ -54,9 +54,9 @@
 - id: bio1-03-06
   difficulty: medium
   text: 'কোনটি সালফারযুক্ত অ্যামিনো অ্যাসিড?'
-  options: ['সিস্টিন', 'গ্লাইসিন', 'লাইসিন', 'অ্যালানিন']
+  options: ['সিস্টেইন', 'গ্লাইসিন', 'লাইসিন', 'অ্যালানিন']
   answer: A
-  explanation: 'সিস্টিনের সালফার প্রোটিনে ডাইসালফাইড সেতু গড়ে।'
+  explanation: 'সিস্টেইনের সালফার প্রোটিনে ডাইসালফাইড সেতু গড়ে।'
   en:
     text: 'Which amino acid contains sulphur?'
     options: ['Cysteine', 'Glycine', 'Lysine', 'Alanine']

@@ -54,12 +54,12 @@
 
 - id: bio1-05-06
   difficulty: medium
-  text: 'Agaricus-এর একটি আদর্শ ব্যাসিডিয়ামে কয়টি ব্যাসিডিওস্পোর হয়?'
+  text: 'Agaricus campestris-এর একটি আদর্শ ব্যাসিডিয়ামে কয়টি ব্যাসিডিওস্পোর হয়?'
   options: ['1', '4', '8', '16']
   answer: B
   explanation: 'ব্যাসিডিয়ামের ডিপ্লয়েড নিউক্লিয়াসে একবার মায়োসিস হয়ে চারটি হ্যাপ্লয়েড নিউক্লিয়াস হয়।'
   en:
-    text: 'How many basidiospores does a typical basidium of Agaricus bear?'
+    text: 'How many basidiospores does a typical basidium of Agaricus campestris bear?'
     explanation: 'One meiosis of the diploid nucleus in the basidium gives four haploid nuclei.'
 
 - id: bio1-05-07

@@ -68,7 +68,7 @@
   text: 'কোন ডিম্বকের দেহ না বেঁকে পুরো উল্টে থাকে, ফলে ডিম্বকরন্ধ্র ডিম্বকনাড়ির পাশে চলে আসে?'
   options: ['অধোমুখী', 'ঊর্ধ্বমুখী', 'পার্শ্বমুখী', 'বক্রমুখী']
   answer: A
-  explanation: 'অধোমুখী ডিম্বকের দেহ 180° ঘুরে যায়; আবৃতবীজীতে এটিই সবচেয়ে বেশি দেখা যায়।'
+  explanation: 'অধোমুখী (অ্যানাট্রোপাস) ডিম্বকের দেহ 180° ঘুরে যায়; আবৃতবীজীতে এটিই সবচেয়ে বেশি দেখা যায়।'
   en:
     text: 'Which ovule has a straight but fully inverted body, so that its micropyle lies beside the funicle?'
     options: ['Anatropous', 'Orthotropous', 'Hemitropous', 'Campylotropous']

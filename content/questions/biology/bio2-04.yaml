@@ -87,7 +87,7 @@
   en:
     text: |-
       The left ventricle:
-      i. Gives off the pulmonary artery
+      i. Pumps blood into the pulmonary artery
       ii. Has a thicker wall than the right
       iii. Fills through the bicuspid valve
       Which are correct?

@@ -108,7 +108,7 @@
 - id: bio2-05-10
   difficulty: hard
   text: 'চিত্রে হিমোগ্লোবিনের অক্সিজেন-সম্পৃক্তির রেখা দেখানো হয়েছে। কোন পরিবর্তনে রেখা X থেকে Y-তে সরে?'
-  options: ['H⁺ কমলে', 'pH বাড়লে', 'CO₂ বাড়লে', 'তাপমাত্রা কমলে']
+  options: ['CO₂ কমলে', 'pH বাড়লে', 'CO₂ বাড়লে', 'তাপমাত্রা কমলে']
   answer: C
   explanation: 'CO₂ ও H⁺ বাড়লে হিমোগ্লোবিন সহজে অক্সিজেন ছাড়ে; এটি বোর প্রভাব।'
   detail: |-
@@ -117,7 +117,7 @@
   figure: bio2-05-10.svg
   en:
     text: 'The graph shows oxygen saturation curves of haemoglobin. Which change moves the curve from X to Y?'
-    options: ['A fall in H⁺', 'A rise in pH', 'A rise in CO₂', 'A fall in temperature']
+    options: ['A fall in CO₂', 'A rise in pH', 'A rise in CO₂', 'A fall in temperature']
     explanation: 'More CO₂ and H⁺ make haemoglobin give up oxygen more easily: the Bohr effect.'
     detail: |-
       At the same pressure Y is less saturated, so affinity is lower.

@@ -125,7 +125,7 @@
 
 - id: bio2-07-11
   difficulty: hard
-  text: 'কনুই থেকে 4 cm দূরে বাইসেপস যুক্ত, আর 32 cm দূরে হাতে 20 N ভার। অগ্রবাহু আনুভূমিক রাখতে কত উল্লম্ব বল লাগে? (বাহুর ওজন নগণ্য)'
+  text: 'কনুই থেকে 4 cm দূরে বাইসেপস যুক্ত, আর 32 cm দূরে হাতে 20 N ভার। অগ্রবাহু আনুভূমিক রাখতে বাইসেপসকে কত উল্লম্ব বল দিতে হয়? (বাহুর ওজন নগণ্য)'
   options: ['2.5 N', '20 N', '80 N', '160 N']
   answer: D
   explanation: 'এটি তৃতীয় শ্রেণির লিভার: পেশি ফালক্রামের কাছে টানে, তাই বল লাগে ভারের চেয়ে বেশি।'
@@ -133,7 +133,7 @@
     F × 4 = 20 × 32
     F = 160 N
   en:
-    text: 'The biceps attaches 4 cm from the elbow, and the hand holds 20 N at 32 cm. What vertical force keeps the weightless forearm level?'
+    text: 'The biceps attaches 4 cm from the elbow, and the hand holds 20 N at 32 cm. What vertical pull of the biceps keeps the weightless forearm level?'
     explanation: 'It is a third-class lever: the muscle pulls near the fulcrum, so it needs more force than the load.'
     detail: |-
       F × 4 = 20 × 32

@@ -23,7 +23,7 @@
   explanation: 'পৃষ্ঠটান পৃষ্ঠের ক্ষেত্রফল কমাতে চায়, আর নির্দিষ্ট আয়তনে গোলকের ক্ষেত্রফলই সবচেয়ে কম।'
   en:
     text: 'Which property makes a small free drop of liquid spherical?'
-    options: ['Volume elasticity', 'Buoyancy', 'Viscosity', 'Surface tension']
+    options: ['Elasticity', 'Buoyancy', 'Viscosity', 'Surface tension']
     explanation: 'Surface tension shrinks the surface, and a sphere has the least area for its volume.'
 
 - id: phy1-07-03

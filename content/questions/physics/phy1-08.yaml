@@ -53,7 +53,7 @@
   answer: D
   explanation: 'মোট শক্তি $kA^2/2$, যা বিস্তারের বর্গের সমানুপাতিক।'
   en:
-    text: 'If an oscillator’s amplitude is tripled, by what factor does its total energy grow?'
+    text: 'If a simple harmonic oscillator’s amplitude is tripled, by what factor does its total energy grow?'
     explanation: 'The total energy, $kA^2/2$, goes as the square of the amplitude.'
 
 - id: phy1-08-06
@@ -127,7 +127,7 @@
 
 - id: phy1-08-10
   difficulty: hard
-  text: 'সরল ছন্দিত স্পন্দনের পর্যায়কাল 18 s। প্রান্তবিন্দু থেকে যাত্রা করে সাম্যাবস্থানের অর্ধেক পথে আসতে ন্যূনতম কত সময় লাগে?'
+  text: 'সরল ছন্দিত স্পন্দনের পর্যায়কাল 18 s। প্রান্তবিন্দু থেকে যাত্রা করে সাম্যাবস্থানের দিকে অর্ধেক পথ যেতে ন্যূনতম কত সময় লাগে?'
   options: ['3 s', '2.25 s', '4.5 s', '1.5 s']
   answer: A
   explanation: 'প্রান্তের কাছে কণা ধীরে চলে; প্রান্ত থেকে শুরু করলে সরণ কোসাইন ফাংশন।'

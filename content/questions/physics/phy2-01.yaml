@@ -61,15 +61,15 @@
 
 - id: phy2-01-06
   difficulty: medium
-  text: '0 °C-এর 273 g বরফ গলে 0 °C-এর পানি হলে এর এনট্রপি কত বাড়ে? (গলনের আপেক্ষিক সুপ্ততাপ 336 J/g)'
-  options: ['336 J/K', '273 J/K', '0 J/K', '1.23 J/K']
+  text: '0 °C-এর 546 g বরফ গলে 0 °C-এর পানি হলে এর এনট্রপি কত বাড়ে? (গলনের আপেক্ষিক সুপ্ততাপ 336 J/g)'
+  options: ['672 J/K', '1344 J/K', '0 J/K', '336 J/K']
   answer: A
   explanation: 'গলনে তাপমাত্রা স্থির থাকলেও তাপ শোষিত হয়, তাই এনট্রপি বাড়ে $Q/T$।'
-  detail: '$\Delta S = \frac{273 \times 336}{273} = 336$ J/K'
+  detail: '$\Delta S = \frac{546 \times 336}{273} = 672$ J/K'
   en:
-    text: 'By how much does the entropy of 273 g of ice rise as it melts at 0 °C? (Latent heat 336 J/g)'
+    text: 'By how much does the entropy of 546 g of ice rise as it melts at 0 °C? (Latent heat 336 J/g)'
     explanation: 'The temperature is steady but heat is absorbed, so entropy rises by $Q/T$.'
-    detail: '$\Delta S = \frac{273 \times 336}{273} = 336$ J/K'
+    detail: '$\Delta S = \frac{546 \times 336}{273} = 672$ J/K'
 
 - id: phy2-01-07
   difficulty: medium

@@ -23,7 +23,7 @@
   explanation: 'বল $qvB\sin\theta$; সমান্তরাল গতিতে $\theta = 0$, তাই কোনো বল নেই।'
   en:
     text: 'What path does a proton follow if it enters a uniform magnetic field parallel to it?'
-    options: ['A straight line', 'A parabola', 'A widening spiral', 'A circle']
+    options: ['A straight line', 'A parabola', 'A helix', 'A circle']
     explanation: 'The force is $qvB\sin\theta$, which is zero for motion along the field.'
 
 - id: phy2-04-03

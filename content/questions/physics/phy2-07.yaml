@@ -34,13 +34,13 @@
 - id: phy2-07-04
   difficulty: easy
   text: 'দুটি উৎস সুসংগত হওয়ার জন্য কোনটি অপরিহার্য?'
-  options: ['সমান আকার', 'ধ্রুব দশা পার্থক্য', 'পর্দা থেকে সমান দূরত্ব', 'সমান বিস্তার']
+  options: ['সমান আকার', 'ধ্রুব দশা পার্থক্য', 'পর্দা থেকে সমান দূরত্ব', 'সামান্য ভিন্ন কম্পাঙ্ক']
   answer: B
-  explanation: 'দশা পার্থক্য বদলাতে থাকলে ডোরা দ্রুত সরে গিয়ে মিলিয়ে যায়। বিস্তার অসমান হলে শুধু স্পষ্টতা কমে।'
+  explanation: 'দশা পার্থক্য বদলাতে থাকলে ডোরা দ্রুত সরে গিয়ে মিলিয়ে যায়। কম্পাঙ্ক ভিন্ন হলে ঠিক সেটিই ঘটে।'
   en:
     text: 'What is essential for two sources to be coherent?'
-    options: ['Exactly equal sizes', 'A constant phase difference', 'Equal distances from the screen', 'Exactly equal amplitudes']
-    explanation: 'If the phase difference drifts, the fringes wash out. Unequal amplitudes only lower the contrast.'
+    options: ['Equal sizes', 'A constant phase difference', 'Equal distances from the screen', 'Slightly different frequencies']
+    explanation: 'If the phase difference drifts, the fringes wash out. Different frequencies make it do just that.'
 
 - id: phy2-07-05
   difficulty: medium
