@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { WHAT_IT_DOES } from './phrasing';
 
 const organelles = facts({
@@ -75,7 +75,7 @@ const organelles = facts({
 const PARTNER = { A: 'T', T: 'A', G: 'C', C: 'G' } as const;
 const BASES = ['A', 'T', 'G', 'C'] as const;
 
-const chargaff = calculation({
+const chargaff = numeric({
   id: 'bio1-01-chargaff',
   chapterId: 'bio1-01',
   difficulty: 'medium',
@@ -85,7 +85,16 @@ const chargaff = calculation({
     return { known, asked, share: random.int(12, 38) };
   },
   answer: ({ share }) => 50 - share,
-  slips: ({ share }) => [share, 100 - 2 * share, 100 - share, 2 * share, 25],
+  slips: ({ share }) => [
+    share,
+    100 - 2 * share,
+    100 - share,
+    2 * share,
+    25,
+    Math.round((50 - share) / 2),
+    Math.round(share / 2),
+    Math.abs(50 - 2 * share),
+  ],
   holds: ({ share }, value) => share + share + value + value === 100,
   show: (value) => `${value}%`,
   write: ({ known, asked, share }, answer) => ({

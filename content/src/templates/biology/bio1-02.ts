@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { WHAT_IT_IS } from './phrasing';
 
 const meiosisEvents = facts({
@@ -16,7 +16,7 @@ const meiosisEvents = facts({
     ],
     [
       ['ক্রসিং ওভার', 'Crossing over'],
-      ['নন-সিস্টার ক্রোমাটিডের অংশ বিনিময়', 'an exchange of chromatid segments'],
+      ['নন-সিস্টার ক্রোমাটিডের অংশ বিনিময়', 'an exchange between non-sister chromatids'],
       ['এটি প্যাকাইটিনে ঘটে।', 'It happens in pachytene.'],
     ],
     [
@@ -72,7 +72,7 @@ const meiosisEvents = facts({
   ],
 });
 
-const mitosisCount = calculation({
+const mitosisCount = numeric({
   id: 'bio1-02-mitosis-count',
   chapterId: 'bio1-02',
   difficulty: 'medium',
@@ -83,6 +83,8 @@ const mitosisCount = calculation({
     answer / 2,
     answer * 2,
     answer - cells,
+    answer + cells,
+    2 * answer - cells,
   ],
   holds({ cells, rounds }, value) {
     let left = value;

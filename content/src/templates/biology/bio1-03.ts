@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 
 const biomolecules = facts({
   id: 'bio1-03-biomolecules',
@@ -76,7 +76,7 @@ const biomolecules = facts({
   ],
 });
 
-const peptideBonds = calculation({
+const peptideBonds = numeric({
   id: 'bio1-03-peptide-bonds',
   chapterId: 'bio1-03',
   difficulty: 'medium',
@@ -87,6 +87,8 @@ const peptideBonds = calculation({
     chains * length,
     length - 1,
     chains * (length + 1),
+    chains * (length - 2),
+    length,
   ],
   // Every bond merges two pieces into one.
   holds: ({ chains, length }, bonds) => chains * length - bonds === chains,

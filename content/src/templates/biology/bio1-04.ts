@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 
 const pathogens = facts({
   id: 'bio1-04-pathogens',
@@ -57,7 +57,7 @@ const pathogens = facts({
       ['এই RNA ভাইরাস হাঁচি-কাশিতে ছড়ায়।', 'This RNA virus spreads by coughs.'],
     ],
     [
-      ['র‍্যাবিস ভাইরাস', 'Lyssavirus'],
+      ['র‍্যাবিস ভাইরাস', 'Rabies virus'],
       ['জলাতঙ্ক', 'rabies'],
       ['আক্রান্ত প্রাণীর কামড়ে এটি ছড়ায়।', 'Bites of infected animals spread it.'],
     ],
@@ -69,7 +69,7 @@ const pathogens = facts({
   ],
 });
 
-const binaryFission = calculation({
+const binaryFission = numeric({
   id: 'bio1-04-binary-fission',
   chapterId: 'bio1-04',
   difficulty: 'medium',
@@ -84,6 +84,8 @@ const binaryFission = calculation({
     answer + period,
     answer - period,
     answer * 2,
+    answer - 2 * period,
+    period,
   ],
   holds({ start, period, rounds }, minutes) {
     let count = start;

@@ -15,7 +15,7 @@ const tissueWork = facts({
     ],
     [
       ['সিভনল', 'A sieve tube'],
-      ['তৈরি খাদ্য দূরের অঙ্গে পৌঁছায়', 'carries food to distant organs'],
+      ['তৈরি খাদ্য দূরের অঙ্গে পৌঁছে দেয়', 'carries food to distant organs'],
       ['এর প্রান্তপ্রাচীর চালুনির মতো।', 'Its end walls are like sieves.'],
     ],
     [

@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { WHAT_IT_IS } from './phrasing';
 
 const processes = facts({
@@ -74,7 +74,7 @@ const processes = facts({
 
 const COST_PER_CARBON = { ATP: 3, NADPH: 2 } as const;
 
-const calvinCost = calculation({
+const calvinCost = numeric({
   id: 'bio1-09-calvin-cost',
   chapterId: 'bio1-09',
   difficulty: 'medium',
@@ -84,7 +84,7 @@ const calvinCost = calculation({
   }),
   answer: ({ glucose, carrier }) => 6 * glucose * COST_PER_CARBON[carrier],
   slips: ({ glucose, carrier }) =>
-    [18, 12, 6, COST_PER_CARBON[carrier], 30].map((each) => each * glucose),
+    [18, 12, 6, COST_PER_CARBON[carrier], 30, 36, 24, 1].map((each) => each * glucose),
   holds({ glucose, carrier }, value) {
     // Reducing a PGA takes one of each; regenerating an RuBP takes one more ATP.
     const reduced = 12 * glucose;

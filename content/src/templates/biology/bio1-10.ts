@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import { inBangla, inBoth, inEnglish, type Template, type Words } from '../kit/template';
+import { numeric } from '../numeric';
 import { WHAT_IT_IS } from './phrasing';
 
 const terms = facts({
@@ -96,7 +96,7 @@ const CELLS: { name: Words; inside: Words; sets: number; nuclei: number[] }[] = 
   },
 ];
 
-const ploidy = calculation({
+const ploidy = numeric({
   id: 'bio1-10-ploidy',
   chapterId: 'bio1-10',
   difficulty: 'medium',

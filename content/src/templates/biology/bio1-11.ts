@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { WHAT_IT_DOES } from './phrasing';
 
 const tools = facts({
@@ -72,13 +72,20 @@ const tools = facts({
   ],
 });
 
-const restrictionFragments = calculation({
+const restrictionFragments = numeric({
   id: 'bio1-11-restriction-fragments',
   chapterId: 'bio1-11',
   difficulty: 'hard',
   pick: (random) => ({ ringSites: random.int(2, 12), lineSites: random.int(2, 12) }),
   answer: ({ ringSites, lineSites }) => ringSites + lineSites + 1,
-  slips: (_, answer) => [answer - 1, answer + 1, 2 * (answer - 1), answer - 2],
+  slips: (_, answer) => [
+    answer - 1,
+    answer + 1,
+    2 * (answer - 1),
+    answer - 2,
+    answer + 2,
+    answer - 3,
+  ],
   // Each cut makes two ends, the linear DNA starts with two, and each piece has two.
   holds: ({ ringSites, lineSites }, pieces) => 2 * pieces === 2 * (ringSites + lineSites) + 2,
   show: (value) => `${value}`,

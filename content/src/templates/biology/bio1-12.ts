@@ -1,7 +1,7 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import { near, num } from '../kit/numbers';
 import { inBangla, inBoth, inEnglish, type Template, type Words } from '../kit/template';
+import { numeric } from '../numeric';
 import { WHAT_IT_IS } from './phrasing';
 
 const ecologyTerms = facts({
@@ -48,7 +48,7 @@ const ecologyTerms = facts({
     [
       ['এপিফাইট', 'An epiphyte'],
       ['অন্য গাছে আশ্রিত স্বভোজী উদ্ভিদ', 'a self-feeding plant perched on another'],
-      ['এপি মানে ওপরে; যেমন রাস্না।', 'Epi means upon; many orchids are.'],
+      ['এপি মানে ওপরে; যেমন রাস্না।', 'Epi means upon; the orchid Vanda is one.'],
     ],
     [
       ['মিউচুয়ালিজম', 'Mutualism'],
@@ -97,7 +97,7 @@ const CHAINS: Words[][] = [
   ],
 ];
 
-const energyFlow = calculation({
+const energyFlow = numeric({
   id: 'bio1-12-energy-flow',
   chapterId: 'bio1-12',
   difficulty: 'medium',
@@ -108,9 +108,14 @@ const energyFlow = calculation({
   }),
   answer: ({ energy, steps }) => energy / 10 ** steps,
   slips: ({ energy, steps }) =>
-    [10 ** (steps + 1), 10 ** (steps - 1), 10 ** steps / 9, 10 ** (steps + 2)].map(
-      (divisor) => energy / divisor,
-    ),
+    [
+      10 ** (steps + 1),
+      10 ** (steps - 1),
+      10 ** steps / 9,
+      10 ** (steps + 2),
+      10 ** (steps - 2),
+      10 ** steps * 2,
+    ].map((divisor) => energy / divisor),
   holds({ energy, steps }, value) {
     let left = energy;
     for (let step = 0; step < steps; step++) left -= 0.9 * left;

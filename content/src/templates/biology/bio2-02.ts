@@ -52,7 +52,7 @@ const grasshopper = facts({
     ],
     [
       ['অ্যান্টেনা', 'antenna'],
-      ['গন্ধ ও স্পর্শ অনুভব করে', 'senses smell and touch'],
+      ['দূর থেকে আসা গন্ধ টের পায়', 'picks up distant smells'],
       ['এতে অনেক সংবেদী রোম থাকে।', 'It bears many sensory hairs.'],
     ],
     [

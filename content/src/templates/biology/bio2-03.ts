@@ -1,7 +1,7 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import { near, num } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { WHAT_IT_DOES } from './phrasing';
 
 const secretions = facts({
@@ -73,7 +73,7 @@ const secretions = facts({
   ],
 });
 
-const bodyMassIndex = calculation({
+const bodyMassIndex = numeric({
   id: 'bio2-03-body-mass-index',
   chapterId: 'bio2-03',
   difficulty: 'medium',
@@ -90,6 +90,8 @@ const bodyMassIndex = calculation({
       answer / 2,
       (10000 * answer) / height ** 2,
       answer + 5,
+      2 * answer,
+      answer - 5,
     ].map(Math.round),
   holds: ({ height, mass }, value) => near((value * height * height) / 10000, mass),
   show: (value) => `${value} kg/m²`,

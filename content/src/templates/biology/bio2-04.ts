@@ -1,7 +1,7 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import { near, num } from '../kit/numbers';
 import { inBoth, type Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { WHAT_IT_DOES } from './phrasing';
 
 const bloodParts = facts({
@@ -73,7 +73,7 @@ const bloodParts = facts({
   ],
 });
 
-const cardiacOutput = calculation({
+const cardiacOutput = numeric({
   id: 'bio2-04-cardiac-output',
   chapterId: 'bio2-04',
   difficulty: 'hard',
@@ -84,7 +84,9 @@ const cardiacOutput = calculation({
   }),
   answer: ({ rate, stroke }) => (rate * stroke) / 1000,
   slips: ({ rate, stroke, left }) =>
-    [stroke + left, left, 2 * stroke, stroke + 2 * left].map((volume) => (rate * volume) / 1000),
+    [stroke + left, left, 2 * stroke, stroke + 2 * left, stroke / 2, stroke - left].map(
+      (volume) => (rate * volume) / 1000,
+    ),
   holds: ({ rate, stroke, left }, litres) => near(stroke + left - (1000 * litres) / rate, left),
   show: (value) => `${num(value)} L/min`,
   write: ({ rate, stroke, left }, answer) => ({

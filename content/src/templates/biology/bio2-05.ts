@@ -1,7 +1,7 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import { near } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { WHAT_IT_DOES } from './phrasing';
 
 const airwayParts = facts({
@@ -12,7 +12,7 @@ const airwayParts = facts({
   rows: [
     [
       ['এপিগ্লটিস', 'The epiglottis'],
-      ['গেলার সময় শ্বাসপথ ঢেকে দেয়', 'covers the airway in swallowing'],
+      ['গেলার সময় স্বরযন্ত্রের ওপর নেমে আসে', 'folds over the larynx in swallowing'],
       ['এটি তরুণাস্থির ঢাকনা।', 'It is a flap of cartilage.'],
     ],
     [
@@ -36,9 +36,9 @@ const airwayParts = facts({
       ['এটি দেখতে C-এর মতো।', 'It is shaped like a C.'],
     ],
     [
-      ['সিলিয়াযুক্ত আবরণী', 'Ciliated epithelium'],
+      ['সিলিয়া', 'A cilium'],
       ['ধুলাসহ মিউকাস গলার দিকে ঠেলে', 'sweeps dusty mucus to the throat'],
-      ['ধূমপানে এর সিলিয়া অচল হয়।', 'Smoking paralyses its cilia.'],
+      ['ধূমপানে এর নড়াচড়া থেমে যায়।', 'Smoking stops its beating.'],
     ],
     [
       ['গবলেট কোষ', 'A goblet cell'],
@@ -62,7 +62,7 @@ const airwayParts = facts({
     ],
     [
       ['ফ্রেনিক স্নায়ু', 'The phrenic nerve'],
-      ['মধ্যচ্ছদায় সংকেত পৌঁছায়', 'carries signals to the diaphragm'],
+      ['মধ্যচ্ছদায় সংকেত পৌঁছে দেয়', 'carries signals to the diaphragm'],
       ['এটি ঘাড়ের সুষুম্নাকাণ্ড থেকে আসে।', 'It arises from the spinal cord in the neck.'],
     ],
     [
@@ -73,7 +73,7 @@ const airwayParts = facts({
   ],
 });
 
-const alveolarVentilation = calculation({
+const alveolarVentilation = numeric({
   id: 'bio2-05-alveolar-ventilation',
   chapterId: 'bio2-05',
   difficulty: 'medium',
@@ -88,6 +88,8 @@ const alveolarVentilation = calculation({
     (tidal + dead) * rate,
     dead * rate,
     tidal * rate - dead,
+    (tidal - 2 * dead) * rate,
+    ((tidal - dead) * rate) / 2,
   ],
   holds: ({ tidal, dead, rate }, value) => near(value / rate + dead, tidal),
   show: (value) => `${value} mL`,

@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { WHAT_IT_IS } from './phrasing';
 
 const kidneyTerms = facts({
@@ -75,7 +75,7 @@ const kidneyTerms = facts({
   ],
 });
 
-const filtrationPressure = calculation({
+const filtrationPressure = numeric({
   id: 'bio2-06-filtration-pressure',
   chapterId: 'bio2-06',
   difficulty: 'medium',
@@ -93,6 +93,9 @@ const filtrationPressure = calculation({
     blood + osmotic - capsule,
     blood - osmotic,
     blood - capsule,
+    osmotic - capsule,
+    capsule,
+    osmotic,
   ],
   holds: ({ blood, osmotic, capsule }, net) => net + osmotic + capsule === blood,
   show: (value) => `${value} mmHg`,

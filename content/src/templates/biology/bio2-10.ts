@@ -35,17 +35,20 @@ const defenders = facts({
     ],
     [
       ['ইন্টারফেরন', 'Interferon'],
-      ['পাশের কোষকে ভাইরাসের সংকেত দেয়', 'warns nearby cells of a virus'],
-      ['আক্রান্ত কোষ এই প্রোটিন ছাড়ে।', 'Infected cells release this protein.'],
+      ['ভাইরাস-আক্রান্ত কোষের সতর্কবার্তা বহন করে', 'carries a virus-infected cell’s warning'],
+      [
+        'এই প্রোটিন পেয়ে পাশের কোষ ভাইরাস-প্রতিরোধী হয়।',
+        'This protein makes nearby cells resist the virus.',
+      ],
     ],
     [
       ['লাইসোজাইম', 'Lysozyme'],
-      ['পেপটিডোগ্লাইক্যান ভাঙে', 'digests peptidoglycan'],
-      ['এটি অশ্রু ও লালায় থাকে।', 'It is found in tears and saliva.'],
+      ['অশ্রুতে ব্যাকটেরিয়ার প্রাচীর ভাঙে', 'breaks bacterial walls in tears'],
+      ['এই এনজাইম পেপটিডোগ্লাইক্যান ভাঙে।', 'This enzyme digests peptidoglycan.'],
     ],
     [
       ['সিবাম', 'Sebum'],
-      ['ত্বকে তৈলাক্ত স্তর গড়ে', 'forms an oily film on skin'],
+      ['মুখ ও মাথার ত্বক তৈলাক্ত রাখে', 'keeps the face and scalp oily'],
       ['এর ফ্যাটি অ্যাসিড জীবাণু দমায়।', 'Its fatty acids hold back germs.'],
     ],
     [

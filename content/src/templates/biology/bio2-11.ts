@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { frac } from '../kit/numbers';
 import { inBoth, type Template } from '../kit/template';
+import { numeric } from '../numeric';
 
 /** A genotype is one pair of alleles for each gene, the dominant allele first. */
 type Genotype = string[];
@@ -22,7 +22,7 @@ const gametesOf = (genotype: Genotype): string[] =>
 const quarters = (mother: string, father: string, child: string): number =>
   gametesOf([mother, father]).filter((pair) => [...pair].sort().join('') === child).length;
 
-const gameteKinds = calculation({
+const gameteKinds = numeric({
   id: 'bio2-11-gamete-kinds',
   chapterId: 'bio2-11',
   difficulty: 'medium',
@@ -40,6 +40,10 @@ const gameteKinds = calculation({
     hybrids,
     3 ** hybrids,
     2 * genotype.length,
+    2 ** (hybrids - 1),
+    2 ** (hybrids + 1),
+    1,
+    4 ** hybrids,
   ],
   holds: ({ genotype }, kinds) => new Set(gametesOf(genotype)).size === kinds,
   show: (value) => `${value}`,
@@ -59,7 +63,7 @@ const gameteKinds = calculation({
   }),
 });
 
-const dihybridCross = calculation({
+const dihybridCross = numeric({
   id: 'bio2-11-dihybrid-cross',
   chapterId: 'bio2-11',
   difficulty: 'hard',

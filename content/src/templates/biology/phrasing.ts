@@ -8,6 +8,6 @@ export const WHAT_IT_DOES = {
 /** For tables whose facts are noun phrases. */
 export const WHAT_IT_IS = {
   ask: ['{term} কী?', '{term} is which of these?'],
-  askBack: ['{fact} বোঝায় কোনটি?', 'Which of these is {fact}?'],
+  askBack: ['{fact}—একে কী বলে?', 'Which of these is {fact}?'],
   statement: ['{term} হলো {fact}।', '{term} is {fact}.'],
 } as const;

@@ -26,6 +26,9 @@ export const measurement: Template[] = [
         linear + circular / 10,
         reading / 2,
         linear + (divisions - circular) * leastCount,
+        linear,
+        reading + pitch,
+        reading + 2 * pitch,
       ],
       holds: (value) => near((value / pitch - linear / pitch) * 360, (circular * 360) / divisions),
       explanation: [
@@ -54,7 +57,16 @@ export const measurement: Template[] = [
       ],
       answer: p * a + b + q * c,
       unit: '%',
-      slips: [Math.abs(p * a + b - q * c), a + b + c, p * a + b + c, a + b + q * c],
+      slips: [
+        Math.abs(p * a + b - q * c),
+        a + b + c,
+        p * a + b + c,
+        a + b + q * c,
+        p * (a + b) + q * c,
+        p * a + q * (b + c),
+        (p + q) * (a + b + c),
+        2 * (p * a + b + q * c),
+      ],
       holds: (value) =>
         near(
           value,

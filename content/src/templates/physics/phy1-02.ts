@@ -23,7 +23,17 @@ export const vectors: Template[] = [
       answer: m,
       unit: '',
       signed: true,
-      slips: [-m, -(a * p + b * q) / c, m * c, (a * p + b * q) / c, -m * c],
+      slips: [
+        -m,
+        -(a * p + b * q) / c,
+        m * c,
+        (a * p + b * q) / c,
+        -m * c,
+        2 * m,
+        (b * q) / c,
+        b * q,
+        -b * q,
+      ],
       holds: (x) => near(Math.hypot(a + p, b - q, c + x), Math.hypot(a - p, b + q, c - x)),
       explanation: [
         'লম্ব ভেক্টরের মধ্যবর্তী কোণের কোসাইন শূন্য, তাই তাদের ডট গুণফল শূন্য।',

@@ -13,7 +13,15 @@ export const dynamics: Template[] = [
       ],
       answer: u * t + (a * t * t) / 2,
       unit: 'm',
-      slips: [v * t, (a * t * t) / 2, u * t + (a * t) / 2, u * t, v],
+      slips: [
+        v * t,
+        (a * t * t) / 2,
+        u * t + (a * t) / 2,
+        u * t,
+        v,
+        (u + v) * t,
+        v * t + (a * t * t) / 2,
+      ],
       holds: (s) =>
         near(
           s,
@@ -44,7 +52,16 @@ export const dynamics: Template[] = [
       ],
       answer: u * t,
       unit: 'm',
-      slips: [u * t * t, (u * t) / 2, 2 * u * t, u * t + height, (u * u) / 10],
+      slips: [
+        u * t * t,
+        (u * t) / 2,
+        2 * u * t,
+        u * t + height,
+        (u * u) / 10,
+        u * (t - 1),
+        u,
+        height,
+      ],
       holds: (x) =>
         near(
           height,

@@ -19,7 +19,17 @@ export const newtonianMechanics: Template[] = [
       ],
       answer: momentum / mass,
       unit: 'm/s',
-      slips: [(m1 * u1 + m2 * u2) / mass, (m1 * u1) / mass, (u1 - u2) / 2, momentum / m1, u1 - u2],
+      slips: [
+        (m1 * u1 + m2 * u2) / mass,
+        (m1 * u1) / mass,
+        (u1 - u2) / 2,
+        momentum / m1,
+        u1 - u2,
+        momentum / (2 * mass),
+        momentum / (m1 * m2),
+        momentum / m2,
+        momentum / mass / 10,
+      ],
       holds: (v) => near(m1 * (u1 - v), m2 * (v + u2)),
       explanation: [
         'মোট ভরবেগ সংরক্ষিত থাকে। ভরবেগ ভেক্টর, তাই বিপরীতমুখী বস্তুর ভরবেগ ঋণাত্মক ধরতে হয়।',
@@ -49,6 +59,7 @@ export const newtonianMechanics: Template[] = [
         (inertia * alpha) / 2,
         (inertia * (to + from)) / t,
         alpha,
+        (inertia * from) / t,
       ],
       holds: (torque) => near(inertia * from + torque * t, inertia * to),
       explanation: [

@@ -23,6 +23,8 @@ export const workAndEnergy: Template[] = [
         (useful * 60) / efficiency,
         useful / (1 - efficiency),
         useful * 60,
+        useful / efficiency / 10,
+        (2 * useful) / efficiency,
       ],
       holds: (power) => near((power * 1000 * 60 * efficiency) / (mass * 10), height),
       explanation: [
@@ -47,7 +49,15 @@ export const workAndEnergy: Template[] = [
       ],
       answer: work,
       unit: 'J',
-      slips: [stored(to - from), stored(to), 2 * work, stored(to) + stored(from), work / 2],
+      slips: [
+        stored(to - from),
+        stored(to),
+        2 * work,
+        stored(to) + stored(from),
+        work / 2,
+        stored(from),
+        work / 10,
+      ],
       holds: (value) =>
         near(
           value,

@@ -18,6 +18,9 @@ export const gravitation: Template[] = [
         weight / radius ** 2,
         weight,
         weight * mass,
+        weight / radius,
+        weight * mass * radius,
+        weight / mass,
       ],
       holds: (value) => near((value * (radius * 6.4e6) ** 2) / mass, weight * 6.4e6 ** 2),
       explanation: [

@@ -19,7 +19,7 @@ export const propertiesOfMatter: Template[] = [
       ],
       answer: mm,
       unit: 'mm',
-      slips: [mm * area, mm / length, mm * 10, mm / 10, mm / area],
+      slips: [mm * area, mm / length, mm * 10, mm / 10, mm / area, mm / 2, mm * 2],
       holds: (value) => near(force / (area * 1e-6) / (value / 1000 / length), modulus),
       explanation: [
         'ইয়ং-এর গুণাঙ্ক = পীড়ন ÷ বিকৃতি। ক্ষেত্রফল m²-এ নিতে হবে: 1 mm² = $10^{-6}$ m²।',
@@ -42,7 +42,15 @@ export const propertiesOfMatter: Template[] = [
       ],
       answer: speed * k * k,
       unit: 'mm/s',
-      slips: [speed * k, speed * count, speed, 2 * speed * k, speed / k],
+      slips: [
+        speed * k,
+        speed * count,
+        speed,
+        2 * speed * k,
+        speed / k,
+        2 * speed * k * k,
+        speed * k ** 4,
+      ],
       // Drag, proportional to radius × speed, carries the weight of all the droplets.
       holds: (value) => near(Math.cbrt(count) * value, count * speed),
       explanation: [

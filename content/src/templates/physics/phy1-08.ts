@@ -30,6 +30,8 @@ export const periodicMotion: Template[] = [
         omega * (amplitude - x),
         omega * omega * x,
         omega * (amplitude + x),
+        other,
+        (omega * other) / 2,
       ],
       holds: (v) =>
         near(

@@ -18,7 +18,7 @@ export const waves: Template[] = [
       ],
       answer: speed,
       unit: 'm/s',
-      slips: [amplitude * omega, omega, omega * k, speed / 2, speed * 2],
+      slips: [amplitude * omega, omega, omega * k, speed / 2, speed * 2, speed / 10],
       holds: (v) => near(omega * 0.1 - k * (1 + v * 0.1), -k),
       explanation: [
         '$t$-এর সহগ $\\omega$ ও $x$-এর সহগ $k$; তরঙ্গবেগ $\\omega/k$। বিস্তার × $\\omega$ হলো কণার সর্বোচ্চ বেগ, তরঙ্গের নয়।',

@@ -23,6 +23,8 @@ export const idealGas: Template[] = [
         (volume * rise) / from,
         volume,
         volume + (volume * to) / from,
+        volume + (volume * rise) / 100,
+        Number(((volume * to) / 273).toPrecision(3)),
       ],
       holds: (value) => near((value - volume) / rise, volume / from),
       explanation: [
@@ -49,12 +51,10 @@ export const idealGas: Template[] = [
       ],
       answer: speed,
       unit: 'm/s',
-      slips: [
-        10 * Math.round(speed / Math.sqrt(3) / 10),
-        10 * Math.round((speed * Math.sqrt(3)) / 10),
-        10 * Math.round((speed * Math.sqrt(2 / 3)) / 10),
-        speed * 3,
-      ],
+      // Rounded to the key’s own step, so that the roundest option is no hint.
+      slips: [1 / 3, 3, 2 / 3, 9, 1 / 9, 2].map(
+        (factor) => 50 * Math.round((speed * Math.sqrt(factor)) / 50),
+      ),
       holds: (c) => near((density * c * c) / 2, 1.5 * pressure * 1000),
       explanation: [
         'গতিতত্ত্বে চাপ = ঘনত্ব × গড় বর্গবেগ ÷ 3। চাপ প্যাসকেলে বসাতে হবে।',

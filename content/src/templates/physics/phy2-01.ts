@@ -23,6 +23,8 @@ export const thermodynamics: Template[] = [
         heat * (hot / cold - 1),
         work / 2,
         heat,
+        (work * cold) / hot,
+        work / 4,
       ],
       holds: (value) => near(heat / hot, (heat - value) / cold),
       explanation: [
@@ -51,7 +53,15 @@ export const thermodynamics: Template[] = [
       ],
       answer: heat - work,
       unit: 'J',
-      slips: [heat + work, work, heat, heat - pressure * (from + growth)],
+      slips: [
+        heat + work,
+        work,
+        heat,
+        heat - pressure * (from + growth),
+        heat - 2 * work,
+        heat - pressure * from,
+        heat + pressure * (from + growth),
+      ],
       holds: (value) =>
         near(value + integrate(() => pressure * 1000, from / 1000, (from + growth) / 1000), heat),
       explanation: [

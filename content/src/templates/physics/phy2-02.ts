@@ -16,7 +16,7 @@ export const staticElectricity: Template[] = [
       ],
       answer: energy,
       unit: 'mJ',
-      slips: [energy * 2, energy / volts, energy / 2, energy * 10, energy * 4],
+      slips: [energy * 2, energy / volts, energy / 2, energy * 10, energy * 4, energy / 10],
       holds: (value) =>
         near(
           value / 1000,

@@ -19,7 +19,16 @@ export const magnetism: Template[] = [
       ],
       answer: full * sine,
       unit: 'N',
-      slips: [full, full / 2, full * 2, full * sine * 100, full * sine * 10],
+      slips: [
+        full,
+        full / 2,
+        full * 2,
+        full * sine * 100,
+        full * sine * 10,
+        (full * sine) / 2,
+        (full * sine) / 10,
+        (full * sine) / 4,
+      ],
       holds: (force) =>
         near(
           force,
@@ -51,7 +60,7 @@ export const magnetism: Template[] = [
       ],
       answer: field,
       unit: 'mT',
-      slips: [field * 2, field / 2, field * 10, field / turns, field * 4],
+      slips: [field * 2, field / 2, field * 10, field / turns, field * 4, field / 10],
       holds(value) {
         const r = (cm * Math.PI) / 100;
         return near(

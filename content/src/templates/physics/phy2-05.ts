@@ -25,6 +25,8 @@ export const induction: Template[] = [
         current * gain ** 2,
         current / gain ** 2,
         2 * current * gain,
+        (current * gain) / 2,
+        (current * gain) / 10,
       ],
       holds: (value) => near(220 * current, (220 / primary) * secondary * value),
       explanation: [
@@ -49,7 +51,9 @@ export const induction: Template[] = [
       ],
       answer: perAmpere * fall,
       unit: 'V',
-      slips: [from, from + to, to, fall / 2, fall / 10].map((amperes) => perAmpere * amperes),
+      slips: [from, from + to, to, fall / 2, fall / 10, 2 * fall].map(
+        (amperes) => perAmpere * amperes,
+      ),
       holds: (emf) => near(inductance * from - emf * ms, inductance * to),
       explanation: [
         'আবিষ্ট তড়িচ্চালক শক্তি প্রবাহের মানের উপর নয়, প্রবাহের পরিবর্তনের হারের উপর নির্ভর করে।',

@@ -15,7 +15,7 @@ export const geometricalOptics: Template[] = [
       ],
       answer: v,
       unit: 'cm',
-      slips: [(u * f) / (u + f), u + f, Math.abs(u - f), 2 * f, u, f],
+      slips: [(u * f) / (u + f), u + f, Math.abs(u - f), 2 * f, u, f, u + v, 2 * v, v + f],
       // Newton's form, with both distances measured from the foci.
       holds: (value) => near((u - f) * ((isReal ? value : -value) - f), f * f),
       explanation: isReal
@@ -44,7 +44,17 @@ export const geometricalOptics: Template[] = [
       ],
       answer: depth - seen,
       unit: 'cm',
-      slips: [seen, depth * (index - 1), depth * index, depth / 2, depth],
+      slips: [
+        seen,
+        depth * (index - 1),
+        depth * index,
+        depth / 2,
+        depth,
+        (depth - seen) / index,
+        (depth - seen) / 2,
+        (depth - seen) * (index - 1),
+        (depth - seen) / 4,
+      ],
       // Snell's law for a ray close to the normal.
       holds: (rise) =>
         near(Math.sin(Math.atan2(1e-4, depth - rise)), index * Math.sin(Math.atan2(1e-4, depth))),

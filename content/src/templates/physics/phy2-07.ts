@@ -17,7 +17,7 @@ export const physicalOptics: Template[] = [
       ],
       answer: width,
       unit: 'mm',
-      slips: [width / 2, width * 2, width / 10, width * 10],
+      slips: [width / 2, width * 2, width / 10, width * 10, width / 4, width * 4],
       holds(y) {
         const pathFrom = (slit: number): number => Math.hypot(screen * 1000, y - slit);
         return near(pathFrom(-gap / 2) - pathFrom(gap / 2), nm * 1e-6, 1e-4);
@@ -55,6 +55,12 @@ export const physicalOptics: Template[] = [
         scale * (a - sign * b) ** 2,
         first - sign * second,
         2 * scale * a * b,
+        2 * (first + second),
+        4 * first,
+        4 * (first + second),
+        scale * (a + sign * b),
+        (a + sign * b) ** 2,
+        (scale * (a + sign * b) ** 2) / 2,
       ],
       holds(value) {
         const wave = (t: number): number =>

@@ -14,7 +14,16 @@ export const modernPhysics: Template[] = [
       ],
       answer: photon - work,
       unit: 'V',
-      slips: [photon + work, photon, work, (photon - work) / 2],
+      slips: [
+        photon + work,
+        photon,
+        work,
+        (photon - work) / 2,
+        photon - 2 * work,
+        photon / 2 - work,
+        (photon - work) / 1.6,
+        (photon - work) / 10,
+      ],
       holds: (volts) => near(1240 / (volts + work), nm),
       explanation: [
         'ফোটনের শক্তি থেকে কার্যাপেক্ষক বাদ দিলে সর্বোচ্চ গতিশক্তি থাকে; eV-এ তার মানই ভোল্টে নিবৃত্তি বিভব।',

@@ -45,7 +45,8 @@ export const nuclearPhysics: Template[] = [
       [239, 94],
       [240, 94],
     ] as const);
-    const [alphas, betas] = [random.int(2, 6), random.int(1, 3)];
+    const alphas = random.int(3, 7);
+    const betas = alphas - random.int(0, 2);
     const [endMass, endCharge] = [mass - 4 * alphas, charge - 2 * alphas + betas];
     const [from, to] = [
       tex`$^{${mass}}_{${charge}}\mathrm{X}$`,
@@ -58,7 +59,16 @@ export const nuclearPhysics: Template[] = [
       ],
       answer: betas,
       unit: '',
-      slips: [alphas, charge - endCharge, 2 * alphas, alphas + betas, betas + 1],
+      slips: [
+        alphas,
+        charge - endCharge,
+        2 * alphas,
+        alphas + betas,
+        betas + 1,
+        betas - 1,
+        betas - 2,
+        betas - 3,
+      ],
       // An alpha takes two neutrons away, and a beta turns one into a proton.
       holds: (value) => mass - charge - 2 * alphas - value === endMass - endCharge,
       explanation: [

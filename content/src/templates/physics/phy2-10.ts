@@ -17,7 +17,15 @@ export const electronics: Template[] = [
       ],
       answer: emitter,
       unit: 'mA',
-      slips: [collector, collector - base / 1000, emitter * 10, emitter / 10],
+      slips: [
+        collector,
+        collector - base / 1000,
+        emitter * 10,
+        emitter / 10,
+        emitter + base / 1000,
+        2 * collector,
+        2 * emitter,
+      ],
       holds: (value) => near(collector / value, gain / (gain + 1)),
       explanation: [
         'সংগ্রাহক প্রবাহ পীঠ প্রবাহের β গুণ, আর নিঃসারক এই দুই প্রবাহের যোগফল বহন করে।',
@@ -44,6 +52,9 @@ export const electronics: Template[] = [
         2 * value,
         value - places.at(-1)!,
         value + 2,
+        Math.floor(value / 2),
+        value - 2,
+        value + 4,
       ],
       holds: (option) => option === bits.reduce((sum, bit) => 2 * sum + Number(bit), 0),
       explanation: [

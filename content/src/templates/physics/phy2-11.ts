@@ -15,7 +15,7 @@ export const astronomy: Template[] = [
       ],
       answer: distance,
       unit: 'Mpc',
-      slips: [distance / 3, distance * 10, distance / 10, distance * 2, distance / 2],
+      slips: [distance / 3, distance * 10, distance / 10, distance * 2, distance / 2, distance * 3],
       holds: (value) => near((hubble * value) / 3e5, shift),
       explanation: [
         'ছোট লোহিত সরণে দূরে সরার বেগ $v = zc$; হাবলের সূত্রে এই বেগ দূরত্বের সমানুপাতিক।',
@@ -45,6 +45,7 @@ export const astronomy: Template[] = [
         6 * second,
         1.5 * second,
         radius,
+        radius + 3 * second,
       ],
       // Both have the same escape velocity at the horizon.
       holds: (value) => near(Math.sqrt(second / value), Math.sqrt(first / radius)),

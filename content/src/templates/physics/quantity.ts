@@ -1,9 +1,9 @@
 import type { Difficulty } from '@medha/core/questions/question';
 import type { Random } from '@medha/core/random';
 
-import { calculation } from '../kit/calculation';
 import { near, num } from '../kit/numbers';
 import type { Template, Words } from '../kit/template';
+import { numeric } from '../numeric';
 
 interface Problem {
   text: Words;
@@ -38,7 +38,7 @@ export function quantity(
   difficulty: Difficulty,
   pose: (random: Random) => Problem | null,
 ): Template {
-  return calculation<Problem, number>({
+  return numeric<Problem>({
     id: `${chapterId}-${topic}`,
     chapterId,
     difficulty,
