@@ -25,7 +25,9 @@ export type Topic =
   | 'history'
   | 'bookmarks'
   | 'aiSets'
-  | 'outbox';
+  | 'outbox'
+  /** The outbox has something new to send. */
+  | 'queued';
 
 export interface Transaction extends Reader {
   run(sql: string, ...values: unknown[]): Promise<void>;

@@ -32,7 +32,7 @@ export async function enqueue(
     item.key,
     item.payload,
   );
-  tx.changed('outbox');
+  tx.changed('outbox', 'queued');
 }
 
 export async function waitingItems(
@@ -91,5 +91,5 @@ export async function outboxStatus(db: Reader, owner: string): Promise<OutboxSta
 
 export async function retryRefused(tx: Transaction, owner: string): Promise<void> {
   await tx.run('UPDATE outbox SET refusal = NULL WHERE owner = ?', owner);
-  tx.changed('outbox');
+  tx.changed('outbox', 'queued');
 }

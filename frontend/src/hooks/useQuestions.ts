@@ -16,7 +16,7 @@ export async function fetchMissingTexts(db: Database, ids: readonly string[]): P
   const { token } = accountStore.getState();
   if (!token) return;
   try {
-    await fetchQuestionTexts(db, syncApi(http, token), ids);
+    await fetchQuestionTexts({ db, api: syncApi(http, token) }, ids);
   } catch (error) {
     throw failureOf(error).retryable ? new AppFailure('not-downloaded') : error;
   }

@@ -1,7 +1,7 @@
 import type { User } from '@medha/core/accounts/user';
 import { create } from 'zustand';
 
-export const GUEST = 'guest';
+import { GUEST } from '../lib/guest';
 
 export interface AccountState {
   user: User | null;

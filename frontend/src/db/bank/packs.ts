@@ -126,7 +126,7 @@ export async function installPack(tx: Transaction, pack: Pack, now: number): Pro
 }
 
 /** Deletes the formulas and figures that no question or tip uses any more. */
-async function dropUnusedDrawings(tx: Transaction): Promise<void> {
+export async function dropUnusedDrawings(tx: Transaction): Promise<void> {
   const tipTexts = await tx.all<{ text: string }>(
     `SELECT atom text FROM packs, json_tree(header, '$.tips') WHERE kind = 'tips' AND type = 'text'`,
   );

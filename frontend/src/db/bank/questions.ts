@@ -98,7 +98,8 @@ export async function storeBundle(
   );
   await tx.insert(
     'search_texts',
-    released.map((question) => [question.id, searchTextOf(question)]),
+    // Search belongs to the phone, and generated questions to one account.
+    released.filter(({ source }) => source === 'bank').map((question) => [question.id, searchTextOf(question)]),
     'ON CONFLICT DO UPDATE SET text = excluded.text',
   );
   await tx.run(
