@@ -7,7 +7,8 @@ const config: ExpoConfig = {
   name: 'Medha',
   slug: 'medha',
   version: '0.1.0',
-  scheme: 'medha',
+  // Google's sign-in returns to the app's id.
+  scheme: ['medha', APP_ID],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -33,7 +33,10 @@ export function syncApi(http: AxiosInstance, token: string | null, signal?: Abor
     const reply = await http.request<Reply>({
       ...{ method, url, data, signal },
       timeout: BASE_TIMEOUT_MS + Math.ceil((data?.length ?? 0) / SLOWEST_BYTES_PER_MS),
-      headers: { Authorization: token ? `Bearer ${token}` : false, 'Content-Type': 'application/json' },
+      headers: {
+        Authorization: token ? `Bearer ${token}` : false,
+        'Content-Type': 'application/json',
+      },
     });
     return reply.data;
   }

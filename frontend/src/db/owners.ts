@@ -47,7 +47,8 @@ export async function adoptGuestRecords(tx: Transaction, account: string): Promi
     await tx.run(`UPDATE OR REPLACE ${table} SET owner = ? WHERE owner = ?`, account, GUEST);
   }
   await clearOwner(tx, GUEST);
-  for (const { questionId, at } of stars) await setBookmark(tx, account, { questionId, starred: true }, at);
+  for (const { questionId, at } of stars)
+    await setBookmark(tx, account, { questionId, starred: true }, at);
   await replayQuestions(tx, account, questionIds);
   await scoreAttempts(tx, attemptIds);
   tx.changed('queued');

@@ -6,6 +6,7 @@ import { getDatabase } from '@/db/instance';
 import { StorageUnavailable } from '@/lib/failure';
 import type { StorageFailure } from '@/lib/failure';
 
+import { restoreSession } from './accountSession';
 import { startBackgroundWork } from './backgroundWork';
 import { queryClient } from './queryClient';
 import { loadPreferences } from './usePreferences';
@@ -26,6 +27,7 @@ export function DataProvider({ children, fallback, renderFailure }: DataProvider
   useEffect(() => {
     const opened = getDatabase().then(async (db) => {
       await loadPreferences(db);
+      await restoreSession(db);
       return startBackgroundWork(db);
     });
     opened.then(

@@ -2,20 +2,55 @@ import { AppState } from 'react-native';
 
 import { finishOverdue } from '@/db/attempts/write';
 import type { Database } from '@/db/database';
+import { LOCALES } from '@/i18n';
+import { onReconnect } from '@/lib/connectivity';
 import { accountStore, ownerOf } from '@/store/account';
+import { preferencesStore } from '@/store/preferences';
+import { showToast } from '@/store/toast';
+import { startSync, syncNow } from '@/sync/service';
 
-import { refreshTopics } from './queryClient';
+import { endSession, refreshProfile } from './accountSession';
+import { queryClient, refreshTopics } from './queryClient';
+
+/** Each of these is tried again at the next return to the app. */
+const quietly = (work: Promise<unknown>): void => void work.catch(() => undefined);
 
 /** Starts what runs behind every screen, and gives the way to stop it. */
 export function startBackgroundWork(db: Database): () => void {
   const catchUp = (): void => {
-    finishOverdue(db, ownerOf(accountStore.getState()), Date.now()).catch(() => undefined);
+    quietly(finishOverdue(db, ownerOf(accountStore.getState()), Date.now()));
+    quietly(syncNow().then((synced) => (synced ? refreshProfile(db) : undefined)));
   };
-  const stopRefreshing = db.onChange(refreshTopics);
-  const appState = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
+
+  let stopSync = startSync(db);
+  const stopFollowingAccount = accountStore.subscribe((account, before) => {
+    if (account.token !== before.token) {
+      stopSync();
+      stopSync = startSync(db);
+      // What the server told one account is not shown to the next. Local reads are keyed by owner.
+      quietly(queryClient.resetQueries({ predicate: ({ meta }) => !meta?.topics }));
+      catchUp();
+    } else if (account.rejected && !before.rejected) {
+      quietly(endSession(db));
+      showToast(LOCALES[preferencesStore.getState().language].t('account.sessionEnded'));
+    }
+  });
+
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    // The day may have turned, and with it what is due.
+    db.announce(['history']);
+    catchUp();
+  });
+  const stops = [
+    db.onChange(refreshTopics),
+    onReconnect(() => void syncNow()),
+    stopFollowingAccount,
+  ];
   catchUp();
   return () => {
-    stopRefreshing();
+    stops.forEach((stop) => stop());
     appState.remove();
+    stopSync();
   };
 }

@@ -1,5 +1,7 @@
-import type { Database } from '@/db/database';
+import type { Database, Transaction } from '@/db/database';
+import { enqueue } from '@/db/outbox';
 import { readSetting, writeSetting } from '@/db/settings';
+import { accountStore } from '@/store/account';
 import { preferencesStore } from '@/store/preferences';
 import type { Preferences } from '@/store/preferences';
 
@@ -13,10 +15,21 @@ export async function loadPreferences(db: Database): Promise<void> {
   preferencesStore.setState((await readSetting<Preferences>(db, SETTING)) ?? {});
 }
 
-/** Takes effect at once, and settles when it is on disk. */
+export const writePreferences = (tx: Transaction): Promise<void> =>
+  writeSetting(tx, SETTING, preferencesStore.getState());
+
+/** Takes effect at once, and settles when it is on disk. Targets and language go to the profile too. */
 export function savePreferences(patch: Partial<Preferences>): Promise<void> {
   preferencesStore.setState(patch);
+  const { user } = accountStore.getState();
+  const profile = { targetTracks: patch.targets, language: patch.language };
   return withDatabase((db) =>
-    db.write((tx) => writeSetting(tx, SETTING, preferencesStore.getState())),
+    db.write(async (tx) => {
+      await writePreferences(tx);
+      for (const [key, value] of Object.entries(profile)) {
+        if (user && value)
+          await enqueue(tx, user.id, { kind: 'profile', key, payload: { [key]: value } });
+      }
+    }),
   );
 }

@@ -34,13 +34,21 @@ const attempts: Channel = {
   async send(context, items) {
     const { db, api, owner } = context;
     const ids = items.map((item) => item.key);
-    const { refused, keys, stored } = await api.merge({ attempts: await attemptsToUpload(db, owner, ids) });
+    const { refused, keys, stored } = await api.merge({
+      attempts: await attemptsToUpload(db, owner, ids),
+    });
     await db.write((tx) => storeKeys(tx, keys));
-    await fetchNeededTexts(context, keys.map(({ id }) => id));
+    await fetchNeededTexts(
+      context,
+      keys.map(({ id }) => id),
+    );
     return {
       refused,
       async commit(tx) {
-        await markSynced(tx, ids.filter((id) => !refused.some((refusal) => refusal.id === id)));
+        await markSynced(
+          tx,
+          ids.filter((id) => !refused.some((refusal) => refusal.id === id)),
+        );
         await skipOwnChanges(tx, owner, stored);
       },
     };
@@ -64,7 +72,9 @@ const bookmarks: Channel<BookmarkTap> = {
       items.map(({ key, payload: { starred, tappedAt, replaces } }) => ({
         questionId: key,
         starred,
-        changedAt: new Date(Math.max(Math.min(tappedAt + offset, serverNow), replaces + 1)).toISOString(),
+        changedAt: new Date(
+          Math.max(Math.min(tappedAt + offset, serverNow), replaces + 1),
+        ).toISOString(),
       })),
     );
     return { refused: reply.refused, commit: (tx) => storeBookmarks(tx, owner, reply.bookmarks) };
@@ -75,7 +85,8 @@ const bookmarks: Channel<BookmarkTap> = {
 const profile: Channel<object> = {
   kind: 'profile',
   batchSize: SYNC_LIMITS.changesPerRequest,
-  send: ({ api }, items) => api.patchProfile(Object.assign({}, ...items.map((item) => item.payload))),
+  send: ({ api }, items) =>
+    api.patchProfile(Object.assign({}, ...items.map((item) => item.payload))),
 };
 
 export const CHANNELS: readonly Channel[] = [attempts, masteries, bookmarks, profile];

@@ -10,11 +10,12 @@ import { fetchNeededTexts, fetchQuestionTexts } from './questionTexts';
 /** Brings in what other phones and the server added. It can be cut off and repeated anywhere. */
 export async function pull(context: SyncContext): Promise<void> {
   const { db, api, owner } = context;
-  for (let more = true; more; ) {
+  for (let more = true; more;) {
     const before = await readCursor(db, owner);
     const page = await api.pull(before);
     const { cursor, keys, masteries, aiSets } = page;
-    if (cursor.after === before.after && cursor.correctionsAfter === before.correctionsAfter) return;
+    if (cursor.after === before.after && cursor.correctionsAfter === before.correctionsAfter)
+      return;
 
     await db.write(async (tx) => {
       await storeKeys(tx, keys);
@@ -23,7 +24,10 @@ export async function pull(context: SyncContext): Promise<void> {
       await storeBookmarks(tx, owner, page.bookmarks);
       await storeAiSets(tx, owner, aiSets);
     });
-    await fetchQuestionTexts(context, aiSets.flatMap((set) => set.questionIds));
+    await fetchQuestionTexts(
+      context,
+      aiSets.flatMap((set) => set.questionIds),
+    );
     await fetchNeededTexts(context, [
       ...keys.map(({ id }) => id),
       ...masteries.map(({ questionId }) => questionId),

@@ -31,7 +31,7 @@ async function deliver(context: SyncContext, channel: Channel, items: OutboxItem
 /** Sends all that waits on a channel. An item leaves the outbox only once it is acknowledged. */
 export async function push(context: SyncContext, channel: Channel): Promise<void> {
   const { kind, batchSize } = channel;
-  for (let full = true; full; ) {
+  for (let full = true; full;) {
     const items = await waitingItems(context.db, context.owner, kind, batchSize);
     if (items.length > 0) await deliver(context, channel, items);
     full = items.length === batchSize;

@@ -20,7 +20,10 @@ export async function fetchQuestionTexts(
  * Of these questions, downloads what must work offline: mistakes, bookmarks, and texts whose
  * solution a correction has outdated. The rest of the history needs only its keys.
  */
-export async function fetchNeededTexts(context: SyncContext, ids: readonly string[]): Promise<void> {
+export async function fetchNeededTexts(
+  context: SyncContext,
+  ids: readonly string[],
+): Promise<void> {
   if (ids.length === 0) return;
   const needed = await context.db.all<{ id: string }>(
     `SELECT id FROM questions q LEFT JOIN bodies b ON b.question_id = id
@@ -30,5 +33,8 @@ export async function fetchNeededTexts(context: SyncContext, ids: readonly strin
     ids,
     context.owner,
   );
-  await fetchQuestionTexts(context, needed.map(({ id }) => id));
+  await fetchQuestionTexts(
+    context,
+    needed.map(({ id }) => id),
+  );
 }

@@ -20,13 +20,18 @@ export function startSync(database: Database): () => void {
     ...database,
     // A reply that lands after the account was deleted must not bring its records back.
     write: (work) =>
-      database.write((tx) => (stopper.signal.aborted ? Promise.reject(new AppFailure('cancelled')) : work(tx))),
+      database.write((tx) =>
+        stopper.signal.aborted ? Promise.reject(new AppFailure('cancelled')) : work(tx),
+      ),
   };
   const api = syncApi(http, account.token, stopper.signal);
-  const scheduler = createScheduler(() => syncOnce({ db, api, owner: ownerOf(account), now: Date.now }));
-  const stopListening = database.onChange((topics) => topics.includes('queued') && scheduler.runSoon());
+  const scheduler = createScheduler(() =>
+    syncOnce({ db, api, owner: ownerOf(account), now: Date.now }),
+  );
+  const stopListening = database.onChange(
+    (topics) => topics.includes('queued') && scheduler.runSoon(),
+  );
   current = scheduler;
-  void scheduler.runNow();
   return () => {
     stopListening();
     scheduler.stop();

@@ -41,14 +41,21 @@ export async function markSynced(tx: Transaction, ids: readonly string[]): Promi
 }
 
 /** The server's attempt takes the place of the sitting on this phone, which never counted. */
-async function dropSitting(tx: Transaction, owner: string, tournamentId: string | null): Promise<void> {
+async function dropSitting(
+  tx: Transaction,
+  owner: string,
+  tournamentId: string | null,
+): Promise<void> {
   const sittings = await tx.all<{ id: string }>(
     `DELETE FROM attempts WHERE owner = ? AND kind = 'tournament' AND ref_id = ?
        AND NOT EXISTS (SELECT 1 FROM answers WHERE attempt_id = id AND settled) RETURNING id`,
     owner,
     tournamentId,
   );
-  await tx.run(`DELETE FROM answers WHERE attempt_id IN ${LIST}`, sittings.map(({ id }) => id));
+  await tx.run(
+    `DELETE FROM answers WHERE attempt_id IN ${LIST}`,
+    sittings.map(({ id }) => id),
+  );
 }
 
 /** Adds those that the phone does not have. Their keys must be stored first. */
@@ -58,7 +65,8 @@ export async function storePulledAttempts(
   pulled: readonly Attempt[],
 ): Promise<void> {
   if (pulled.length === 0) return;
-  for (const { kind, refId } of pulled) if (kind === 'tournament') await dropSitting(tx, owner, refId);
+  for (const { kind, refId } of pulled)
+    if (kind === 'tournament') await dropSitting(tx, owner, refId);
   const known = await tx.all<{ id: string }>(
     `SELECT id FROM attempts WHERE id IN ${LIST}`,
     pulled.map(({ id }) => id),
@@ -68,10 +76,18 @@ export async function storePulledAttempts(
 
   await tx.insert(
     `attempts (id, owner, kind, mode, ref_id, started_at, submitted_at, total, requested, mark, penalty, synced)`,
-    fresh.map(({ id, kind, mode, refId, startedAt, submittedAt, answers, markPerQ, negativeMark }) => [
-      ...[id, owner, kind, mode, refId, Date.parse(startedAt), Date.parse(submittedAt)],
-      ...[answers.length, answers.length, toHundredths(markPerQ), toHundredths(negativeMark), true],
-    ]),
+    fresh.map(
+      ({ id, kind, mode, refId, startedAt, submittedAt, answers, markPerQ, negativeMark }) => [
+        ...[id, owner, kind, mode, refId, Date.parse(startedAt), Date.parse(submittedAt)],
+        ...[
+          answers.length,
+          answers.length,
+          toHundredths(markPerQ),
+          toHundredths(negativeMark),
+          true,
+        ],
+      ],
+    ),
   );
   await tx.insert(
     'answers (attempt_id, position, owner, question_id, chosen, time_ms, answered_at, settled)',

@@ -99,7 +99,9 @@ export async function storeBundle(
   await tx.insert(
     'search_texts',
     // Search belongs to the phone, and generated questions to one account.
-    released.filter(({ source }) => source === 'bank').map((question) => [question.id, searchTextOf(question)]),
+    released
+      .filter(({ source }) => source === 'bank')
+      .map((question) => [question.id, searchTextOf(question)]),
     'ON CONFLICT DO UPDATE SET text = excluded.text',
   );
   await tx.run(

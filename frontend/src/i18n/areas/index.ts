@@ -1,3 +1,4 @@
+export { account } from './account';
 export { bookmarks } from './bookmarks';
 export { boot } from './boot';
 export { common } from './common';

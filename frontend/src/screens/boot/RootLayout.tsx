@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useEffect, type ReactElement } from 'react';
 
 import { Appearance } from '@/components/shell/Appearance';
@@ -15,6 +16,8 @@ import { FONT_FILES } from '@/theme/fontFiles';
 import { Splash, StorageFailureScreen } from './BootScreens';
 
 void SplashScreen.preventAutoHideAsync();
+// Google's popup is a second tab, so it hands its answer over before the database is opened.
+maybeCompleteAuthSession();
 
 function App(): ReactElement {
   const colors = useColors();

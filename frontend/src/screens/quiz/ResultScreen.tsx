@@ -4,6 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 
+import { SyncLine } from '@/components/account/SyncLine';
 import { MasteryOffer } from '@/components/mistakes/MasteryOffer';
 import { ReviewList } from '@/components/quiz/ReviewList';
 import { ScoreCard } from '@/components/quiz/ScoreCard';
@@ -24,6 +25,7 @@ function Summary({ session }: { session: QuizSession }): ReactElement {
         <Notice tone="warning" icon={Timer} message={t('result.timeUp')} />
       )}
       <ScoreCard session={session} />
+      <SyncLine />
       {wrong > 0 && (
         <ListRow
           icon={NotebookPen}

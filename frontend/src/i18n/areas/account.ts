@@ -1,0 +1,96 @@
+import type { Phrases } from '../phrase';
+
+export const account = {
+  signIn: ['সাইন ইন', 'Sign in'],
+  headline: ['আপনার অগ্রগতি থাকুক সব ফোনে', 'Keep your progress on every phone'],
+  promise: [
+    'পাসওয়ার্ড লাগবে না। প্রথমবার সাইন ইন করলেই অ্যাকাউন্ট খুলে যাবে।',
+    'No password. Your first sign-in creates the account.',
+  ],
+  email: ['ইমেইল ঠিকানা', 'Email address'],
+  emailHint: ['এই ঠিকানায় ছয় অঙ্কের একটি কোড যাবে।', 'We will send a six-digit code to it.'],
+  sendCode: ['কোড পাঠান', 'Send code'],
+  google: ['Google দিয়ে সাইন ইন করুন', 'Continue with Google'],
+  codeTitle: ['কোডটি লিখুন', 'Enter your code'],
+  codeSent: [
+    '{{email}} ঠিকানায় কোড পাঠানো হয়েছে। না পেলে স্প্যাম ফোল্ডার দেখুন।',
+    'We sent it to {{email}}. If it is not there, look in spam.',
+  ],
+  codeInConsole: [
+    'এই সার্ভার মেইল পাঠায় না। {{email}} ঠিকানার কোডটি সার্ভারের কনসোলে আছে।',
+    'This server sends no mail. The code for {{email}} is in the server’s console.',
+  ],
+  code: ['ছয় অঙ্কের কোড', 'Six-digit code'],
+  verify: ['যাচাই করুন', 'Verify'],
+  resend: ['নতুন কোড পাঠান', 'Send a new code'],
+  resendIn: ['নতুন কোড চাইতে পারবেন {{count}} সেকেন্ড পর', 'New code in {{count}} s'],
+  resent: ['নতুন কোড পাঠানো হয়েছে', 'A new code is on its way'],
+  mergeTitle: ['এগুলো কি আপনার?', 'Are these yours?'],
+  mergeHelp: [
+    'এই ফোনে কেউ অতিথি হিসেবে অনুশীলন করেছেন। সেটি আপনি হলে অ্যাকাউন্টে যোগ করে নিন। অন্য কেউ হলে এগুলো এই ফোনেই থাকবে।',
+    'Someone practised on this phone as a guest. If that was you, add it to your account. If not, it stays on this phone.',
+  ],
+  quizzes: ['কুইজ', 'Quizzes'],
+  bookmarks: ['বুকমার্ক', 'Bookmarks'],
+  merge: ['হ্যাঁ, আমার অ্যাকাউন্টে যোগ করুন', 'Yes, add to my account'],
+  keepApart: ['না, এগুলো আমার নয়', 'No, these are not mine'],
+  profile: ['প্রোফাইল', 'Profile'],
+  nameTitle: ['আপনাকে কী নামে ডাকব?', 'What should we call you?'],
+  name: ['নাম', 'Name'],
+  nameHint: [
+    'লিডারবোর্ডে এই নাম দেখা যাবে। আপনার ইমেইল অন্য শিক্ষার্থীরা দেখবে না।',
+    'Leaderboards show this name. Other candidates never see your email.',
+  ],
+  district: ['জেলা', 'District'],
+  districtHint: [
+    'জেলাভিত্তিক মেধাক্রমের জন্য। না দিলেও চলবে।',
+    'For your district rank. It is optional.',
+  ],
+  noDistrict: ['উল্লেখ করব না', 'Rather not say'],
+  saved: ['প্রোফাইল সংরক্ষিত হয়েছে', 'Profile saved'],
+  discardTitle: ['পরিবর্তনগুলো বাদ দেবেন?', 'Discard your changes?'],
+  discard: ['বাদ দিন', 'Discard'],
+  promptTitle: ['সাইন ইন করে এগিয়ে যান', 'Sign in to go on'],
+  promptProfile: [
+    'সাইন ইন করলে আপনার ফলাফল, ভুল আর বুকমার্ক সব ফোনে পাবেন।',
+    'Sign in to have your results, mistakes and bookmarks on every phone.',
+  ],
+  onlyHere: ['ফলাফল শুধু এই ফোনে আছে।', 'Results are only on this phone.'],
+  waiting: [
+    '{{count}}টি ফলাফল আপলোডের অপেক্ষায়',
+    '{{count}} results waiting to upload',
+    '{{count}} result waiting to upload',
+  ],
+  refused: [
+    'সার্ভার {{count}}টি তথ্য নেয়নি। এই ফোনে তা রাখা আছে।',
+    'The server refused {{count}} items. They are kept on this phone.',
+    'The server refused {{count}} item. It is kept on this phone.',
+  ],
+  viewResult: ['ফলাফলটি দেখুন', 'See that result'],
+  signOut: ['সাইন আউট', 'Sign out'],
+  signOutTitle: ['সাইন আউট করবেন?', 'Sign out?'],
+  signOutResults: [
+    '{{count}}টি ফলাফল এখনো আপলোড হয়নি।',
+    '{{count}} results have not been uploaded.',
+    '{{count}} result has not been uploaded.',
+  ],
+  signOutKept: [
+    'যা আপলোড হয়নি তা এই ফোনে থাকবে, এখানে আবার সাইন ইন করলে আপলোড হবে।',
+    'Unsent work stays on this phone, and uploads when you sign in here again.',
+  ],
+  signOutOffline: [
+    'এখন সার্ভারের সঙ্গে সংযোগ নেই। সংযোগ ছাড়া আবার সাইন ইন করতে পারবেন না।',
+    'The server is out of reach, and you cannot sign in again without it.',
+  ],
+  sessionEnded: [
+    'আবার সাইন ইন করুন। আপনার সব কাজ এই ফোনে রাখা আছে।',
+    'Please sign in again. Your work is safe on this phone.',
+  ],
+  delete: ['অ্যাকাউন্ট মুছুন', 'Delete account'],
+  deleteTitle: ['অ্যাকাউন্ট মুছে ফেলবেন?', 'Delete your account?'],
+  deleteWarning: [
+    'আপনার প্রোফাইল, ফলাফল, ভুল আর বুকমার্ক সার্ভার ও এই ফোন থেকে মুছে যাবে। টুর্নামেন্টের ফলাফল নাম ছাড়া থাকবে। এটি আর ফেরানো যাবে না।',
+    'Your profile, results, mistakes and bookmarks are removed from the server and this phone. Tournament entries stay, as “Deleted user”. This cannot be undone.',
+  ],
+  deleteForGood: ['চিরতরে মুছুন', 'Delete for good'],
+} satisfies Phrases;
