@@ -1,8 +1,10 @@
 import { accountRoutes } from './accounts/routes';
 import { attemptRoutes } from './attempts/routes';
 import { bankRoutes } from './bank/routes';
+import { editorRoutes } from './editor/routes';
 import type { Api } from './http/api';
 import { systemRoutes } from './http/systemRoutes';
+import { reportRoutes } from './reports/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 
@@ -12,4 +14,6 @@ export const domains: ((api: Api, services: Services) => void | Promise<void>)[]
   accountRoutes,
   attemptRoutes,
   syncRoutes,
+  editorRoutes,
+  reportRoutes,
 ];

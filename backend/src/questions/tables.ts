@@ -45,6 +45,7 @@ export const questions = pgTable(
   (table) => [
     index().on(table.chapterId, table.status),
     index().on(table.status, table.updatedAt),
+    index().on(table.updatedAt, table.id),
     index().on(table.identity),
     index().on(table.gist),
     index()

@@ -1,0 +1,54 @@
+import { afterAll, beforeAll } from 'vitest';
+
+import {
+  startTestServer,
+  type Caller,
+  type TestServer,
+  type TestUser,
+} from '../../testing/testServer';
+
+let made = 0;
+
+export const wholeQuestion = (changes: object = {}) => ({
+  chapterId: 'phy1-02',
+  text: `প্রশ্ন ${++made}: $x^2 = 4$ হলে ধনাত্মক $x$ কত?`,
+  options: ['1', '2', '3', '4'],
+  correctIndex: 1,
+  explanation: '$2^2 = 4$',
+  difficulty: 'easy',
+  status: 'published',
+  ...changes,
+});
+
+export const pastPaper = (changes: object = {}) => ({
+  track: 'general',
+  institution: 'Sample University',
+  unit: 'A',
+  year: 2019,
+  durationMin: 45,
+  ...changes,
+});
+
+export function editorsServer() {
+  const desk = {
+    server: undefined as unknown as TestServer,
+    editor: undefined as unknown as TestUser,
+    call: ((...request) => desk.editor.call(...request)) as Caller,
+    async addQuestion(changes: object = {}): Promise<{ id: string; revision: number }> {
+      const { status, body } = await desk.call('POST', '/editor/questions', wholeQuestion(changes));
+      if (status !== 201) throw new Error(JSON.stringify(body));
+      return body;
+    },
+    /** Reads a record, and saves it again with these changes. */
+    async change(path: string, changes: object) {
+      return desk.call('PUT', path, { ...(await desk.call('GET', path)).body, ...changes });
+    },
+    pack: async (id: string) => (await desk.server.call('GET', `/packs/${id}`)).body,
+  };
+  beforeAll(async () => {
+    desk.server = await startTestServer();
+    desk.editor = await desk.server.signUp({ isEditor: true });
+  });
+  afterAll(() => desk.server.close());
+  return desk;
+}
