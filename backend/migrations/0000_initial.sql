@@ -120,6 +120,52 @@ CREATE TABLE "counters" (
 	"value" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_extras" (
+	"import_id" text PRIMARY KEY NOT NULL,
+	"extras" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "import_papers" (
+	"import_id" text NOT NULL,
+	"paper_id" text NOT NULL,
+	"added" jsonb NOT NULL,
+	"withheld" integer NOT NULL,
+	"is_created" boolean NOT NULL,
+	"revision" integer,
+	CONSTRAINT "import_papers_import_id_paper_id_pk" PRIMARY KEY("import_id","paper_id")
+);
+--> statement-breakpoint
+CREATE TABLE "import_rows" (
+	"import_id" text NOT NULL,
+	"position" integer NOT NULL,
+	"question" jsonb NOT NULL,
+	"identity" text NOT NULL,
+	"outcome" text NOT NULL,
+	"is_sound" boolean NOT NULL,
+	"has_chapter" boolean NOT NULL,
+	"key_styles" jsonb,
+	"changes_key" boolean NOT NULL,
+	"question_id" text,
+	"revision" integer,
+	"replaced" jsonb,
+	CONSTRAINT "import_rows_import_id_position_pk" PRIMARY KEY("import_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"state" text NOT NULL,
+	"done" integer DEFAULT 0 NOT NULL,
+	"total" integer DEFAULT 0 NOT NULL,
+	"kept" integer DEFAULT 0 NOT NULL,
+	"refusal" jsonb,
+	"overview" jsonb,
+	"plan" jsonb,
+	"created_by" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"touched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "allowances" (
 	"key" text PRIMARY KEY NOT NULL,
 	"spent" integer NOT NULL,
@@ -214,6 +260,10 @@ ALTER TABLE "chapters" ADD CONSTRAINT "chapters_subject_id_subjects_id_fk" FOREI
 ALTER TABLE "paper_slots" ADD CONSTRAINT "paper_slots_paper_id_papers_id_fk" FOREIGN KEY ("paper_id") REFERENCES "public"."papers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tips" ADD CONSTRAINT "tips_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tips" ADD CONSTRAINT "tips_chapter_id_chapters_id_fk" FOREIGN KEY ("chapter_id") REFERENCES "public"."chapters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_extras" ADD CONSTRAINT "import_extras_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_papers" ADD CONSTRAINT "import_papers_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_rows" ADD CONSTRAINT "import_rows_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_chapter_id_chapters_id_fk" FOREIGN KEY ("chapter_id") REFERENCES "public"."chapters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -227,6 +277,7 @@ CREATE INDEX "attempts_user_id_change_index" ON "attempts" USING btree ("user_id
 CREATE INDEX "attempts_user_id_submitted_at_index" ON "attempts" USING btree ("user_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "masteries_user_id_change_index" ON "masteries" USING btree ("user_id","change");--> statement-breakpoint
 CREATE INDEX "paper_slots_question_id_index" ON "paper_slots" USING btree ("question_id");--> statement-breakpoint
+CREATE INDEX "import_rows_identity_index" ON "import_rows" USING btree ("identity") WHERE "import_rows"."question_id" is not null;--> statement-breakpoint
 CREATE INDEX "questions_chapter_id_status_index" ON "questions" USING btree ("chapter_id","status");--> statement-breakpoint
 CREATE INDEX "questions_status_updated_at_index" ON "questions" USING btree ("status","updated_at");--> statement-breakpoint
 CREATE INDEX "questions_updated_at_id_index" ON "questions" USING btree ("updated_at","id");--> statement-breakpoint

@@ -4,7 +4,10 @@ import { build } from 'esbuild';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { medha: 'src/cli/main.ts' },
+  entryPoints: {
+    medha: 'src/cli/main.ts',
+    readerProcess: 'src/importing/staging/readerProcess.ts',
+  },
   outdir: 'dist',
   bundle: true,
   splitting: true,

@@ -5,6 +5,7 @@ import { editorRoutes } from './editor/routes';
 import type { Api } from './http/api';
 import { systemRoutes } from './http/systemRoutes';
 import { reportRoutes } from './reports/routes';
+import { importRoutes } from './importing/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
 
@@ -16,4 +17,5 @@ export const domains: ((api: Api, services: Services) => void | Promise<void>)[]
   syncRoutes,
   editorRoutes,
   reportRoutes,
+  importRoutes,
 ];

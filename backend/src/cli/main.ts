@@ -1,4 +1,7 @@
-import { program } from 'commander';
+import { ANSWER_STYLES } from '@medha/core/importing/problems';
+import { Option, program } from 'commander';
+
+import type { ImportOptions } from './importOptions';
 
 // Each command loads only what it needs, so that a dry run does not wait for the server's code.
 program.name('medha').description('The Medha server and its tools.');
@@ -10,6 +13,33 @@ program
     const { settingsFromEnvironment } = await import('./environment');
     const { serve } = await import('./serve');
     await serve(settingsFromEnvironment());
+  });
+
+program
+  .command('import <file>')
+  .description('add the questions of a CSV, TSV, .xlsx, .docx, text or exported file to the bank')
+  .option('--dry-run', 'only show how the file reads; needs no database')
+  .option('--json', 'print the result as JSON')
+  .addOption(new Option('--answers <style>', 'how the keys are written').choices(ANSWER_STYLES))
+  .option('--chapter <id>', 'the chapter of rows that name none')
+  .option('--paper <source>', 'put every row in one past paper, such as "DU A 2019-20"')
+  .addOption(
+    new Option('--status <status>', 'what rows without a problem become')
+      .choices(['published', 'draft', 'sealed'])
+      .default('published'),
+  )
+  .option('--publish', 'publish the papers that have no drafts')
+  .action(async (file: string, options: ImportOptions) => {
+    if (options.dryRun) await (await import('./importDryRun')).dryRun(file, options);
+    else await (await import('./importFile')).importFile(file, options);
+  });
+
+program
+  .command('export [file]')
+  .description('write the bank as JSON, with its figures')
+  .option('--drafts', 'write only the drafts, to an .xlsx or .csv file')
+  .action(async (file: string | undefined, options: { drafts?: boolean }) => {
+    await (await import('./exportFile')).exportFile(file, options);
   });
 
 await program.parseAsync().catch((error: Error) => {

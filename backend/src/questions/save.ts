@@ -34,16 +34,19 @@ const wasReadable = (row?: QuestionRow): boolean =>
   row?.status === 'published' || row?.status === 'retired';
 
 /** Phones already hold a readable question, and their answers name its options by position. */
-function checkEdit(before: QuestionRow | undefined, after: QuestionInput): void {
-  if (!before || !wasReadable(before)) return;
+export function editFault(
+  before: QuestionRow | undefined,
+  after: Pick<QuestionInput, 'status' | 'options'>,
+): Problem | undefined {
+  if (!before || !wasReadable(before)) return undefined;
   if (after.status === 'draft' || after.status === 'sealed') {
-    throw Problem.invalid({ status: 'A published question can only be retired' });
+    return Problem.invalid({ status: 'A published question can only be retired' });
   }
   const old = before.options.map(comparableText);
   const moved = after.options
     .map(comparableText)
     .some((option, at) => option !== old[at] && old.includes(option));
-  if (moved) throw Problem.invalid({ options: 'Published options cannot change places' });
+  return moved ? Problem.invalid({ options: 'Published options cannot change places' }) : undefined;
 }
 
 /**
@@ -67,7 +70,10 @@ export async function saveQuestions(
       ),
     );
   const before = new Map(stored.map((row) => [row.id, row]));
-  for (const input of inputs) checkEdit(before.get(input.id), input);
+  for (const input of inputs) {
+    const fault = editFault(before.get(input.id), input);
+    if (fault) throw fault;
+  }
 
   const corrected = stored.filter(wasReadable).length;
   let correction = corrected && (await bumpCounter(tx, 'corrections', corrected)) - corrected;

@@ -18,6 +18,21 @@ export interface Typesetting extends Typeset {
   problems: Map<string, string>;
 }
 
+export async function storeTypeset(db: Db, made: Typeset): Promise<void> {
+  // Glyphs first, so that a stored formula is always whole; sorted, so that writers cannot deadlock.
+  const glyphRows = Object.entries(made.glyphs)
+    .sort(byKey)
+    .map(([id, outline]) => ({ id, outline }));
+  const rows = Object.entries(made.formulas)
+    .map(([tex, formula]): [string, Formula] => [hashOf(tex), formula])
+    .sort(byKey)
+    .map(([texHash, formula]) => ({ texHash, formula }));
+  if (glyphRows.length > 0) await db.insert(glyphs).values(glyphRows).onConflictDoNothing();
+  for (const chunk of inChunks(rows, FORMULAS_PER_WRITE)) {
+    await db.insert(formulas).values(chunk).onConflictDoNothing();
+  }
+}
+
 async function typesetAndStore(
   db: Db,
   texts: string[],
@@ -32,23 +47,21 @@ async function typesetAndStore(
     const result = typeset(tex);
     if (result.problem !== undefined) problems.set(tex, result.problem);
     else {
-      made.push([hashOf(tex), result.formula]);
+      made.push([tex, result.formula]);
       Object.assign(outlines, result.glyphs);
     }
     await yieldToRequests();
   }
-  // Glyphs first, so that a stored formula is always whole; sorted, so that writers cannot deadlock.
-  const glyphRows = Object.entries(outlines)
-    .sort(byKey)
-    .map(([id, outline]) => ({ id, outline }));
-  const rows = made.sort(byKey).map(([texHash, formula]) => ({ texHash, formula }));
-  if (glyphRows.length > 0) await db.insert(glyphs).values(glyphRows).onConflictDoNothing();
-  if (rows.length > 0) await db.insert(formulas).values(rows).onConflictDoNothing();
-  for (const [texHash, formula] of made) into.set(texHash, formula);
+  await storeTypeset(db, { formulas: Object.fromEntries(made), glyphs: outlines });
+  for (const [tex, formula] of made) into.set(hashOf(tex), formula);
 }
 
 /** Call outside a transaction: new formulas take about a millisecond each. */
-export async function typesetAll(db: Db, texts: Iterable<string>): Promise<Typesetting> {
+export async function typesetAll(
+  db: Db,
+  texts: Iterable<string>,
+  { storedOnly = false } = {},
+): Promise<Typesetting> {
   const wanted = [...new Set(texts)].map((tex) => [tex, hashOf(tex)] as const);
   const problems = new Map<string, string>();
   if (wanted.length === 0) return { formulas: {}, glyphs: {}, problems };
@@ -64,7 +77,7 @@ export async function typesetAll(db: Db, texts: Iterable<string>): Promise<Types
     );
   const known = new Map(stored.map(({ texHash, formula }) => [texHash, formula]));
   const missing = wanted.filter(([, texHash]) => !known.has(texHash)).map(([tex]) => tex);
-  for (const chunk of inChunks(missing, FORMULAS_PER_WRITE)) {
+  for (const chunk of inChunks(storedOnly ? [] : missing, FORMULAS_PER_WRITE)) {
     await typesetAndStore(db, chunk, known, problems);
   }
 
@@ -73,7 +86,7 @@ export async function typesetAll(db: Db, texts: Iterable<string>): Promise<Types
   return {
     formulas: Object.fromEntries(
       wanted
-        .filter(([tex]) => !problems.has(tex))
+        .filter(([, texHash]) => known.has(texHash))
         .map(([tex, texHash]) => [tex, known.get(texHash)!]),
     ),
     glyphs: Object.fromEntries(outlines.map(({ id, outline }) => [id, outline])),
