@@ -78,7 +78,7 @@ export async function storeBundle(
      FROM json_each(?) item WHERE true
      ON CONFLICT DO UPDATE SET revision = excluded.revision, formula_ids = excluded.formula_ids,
        figure_id = excluded.figure_id, body = excluded.body
-     WHERE excluded.revision >= revision AND excluded.body <> body
+     WHERE excluded.revision > revision OR (excluded.revision = revision AND excluded.body <> body)
      RETURNING question_id id`,
     questions.map((question) => {
       const {
