@@ -2,14 +2,23 @@ import type { Page } from '@playwright/test';
 
 import { sessions } from '../backend/src/accounts/tables';
 import { callerOf, enterCode, signIn } from './support/account';
-import { accessProblems, button, control, offlineReady, shoot, text, translatorFor } from './support/app';
+import {
+  accessProblems,
+  button,
+  control,
+  offlineReady,
+  shoot,
+  text,
+  translatorFor,
+} from './support/app';
 import { expect, test } from './support/fixtures';
 import { answer, startPractice, submit } from './support/quiz';
 
 const listed = async ({ call }, name: string) => (await call('GET', `/${name}`)).body[name];
 const open = (page: Page, path: string) => page.goto(new URL(`/app/${path}`, page.url()).href);
 const inDialog = (page: Page, label: string) => button(page.getByRole('dialog'), label);
-const mistakeBank = (page: Page, count: number) => button(page, new RegExp(`^Mistake Bank\\W*${count} question`));
+const mistakeBank = (page: Page, count: number) =>
+  button(page, new RegExp(`^Mistake Bank\\W*${count} question`));
 
 async function practise(page: Page, pattern: string): Promise<void> {
   await startPractice(page);
@@ -24,7 +33,10 @@ async function signInFromWelcome(page: Page, server, email: string): Promise<voi
   await control(page, 'tab', 'Practice').click();
 }
 
-test('check 2: a signed-in star appears in Bookmarks, and a second tap removes it', async ({ app, server }) => {
+test('check 2: a signed-in star appears in Bookmarks, and a second tap removes it', async ({
+  app,
+  server,
+}) => {
   const user = await server.signUp();
   await signIn(app, server, user);
   await startPractice(app);
@@ -38,7 +50,11 @@ test('check 2: a signed-in star appears in Bookmarks, and a second tap removes i
   await expect.poll(() => listed(user, 'bookmarks')).toEqual([]);
 });
 
-test('check 8: a quiz done offline uploads once on reconnecting', async ({ app, context, server }) => {
+test('check 8: a quiz done offline uploads once on reconnecting', async ({
+  app,
+  context,
+  server,
+}) => {
   const user = await server.signUp();
   await signIn(app, server, user);
   await startPractice(app);
@@ -57,7 +73,10 @@ test('check 8: a quiz done offline uploads once on reconnecting', async ({ app, 
   expect(await listed(user, 'attempts')).toMatchObject([{ correct: 2, wrong: 1, skipped: 7 }]);
 });
 
-test('a shared phone keeps each account’s work apart until its owner returns', async ({ app, server }) => {
+test('a shared phone keeps each account’s work apart until its owner returns', async ({
+  app,
+  server,
+}) => {
   const profile = { targetTracks: ['medical' as const], language: 'en' as const };
   const [a, b] = [await server.signUp(profile), await server.signUp(profile)];
   await signIn(app, server, a);
@@ -87,7 +106,10 @@ test('a shared phone keeps each account’s work apart until its owner returns',
   await expect.poll(() => listed(a, 'attempts')).toHaveLength(1);
 });
 
-test('a guest signs in from a result, claims it, is returned there, and can delete it all', async ({ app, server }) => {
+test('a guest signs in from a result, claims it, is returned there, and can delete it all', async ({
+  app,
+  server,
+}) => {
   await practise(app, 'rw');
   const resultUrl = app.url();
   await button(app, 'Sign in').click();
@@ -106,7 +128,12 @@ test('a guest signs in from a result, claims it, is returned there, and can dele
   await expect.poll(() => listed(rumi, 'mistakes')).toHaveLength(1);
   await expect
     .poll(async () => (await rumi.call('GET', '/me')).body)
-    .toMatchObject({ displayName: 'Rumi', district: 'Khulna', targetTracks: ['medical'], language: 'en' });
+    .toMatchObject({
+      displayName: 'Rumi',
+      district: 'Khulna',
+      targetTracks: ['medical'],
+      language: 'en',
+    });
 
   await open(app, 'profile');
   await button(app, 'Delete account').click();
@@ -115,10 +142,15 @@ test('a guest signs in from a result, claims it, is returned there, and can dele
   expect((await rumi.call('GET', '/me')).status).toBe(401);
 });
 
-test('a rejected token returns to Welcome, and the work is there after signing in again', async ({ app, server }) => {
+test('a rejected token returns to Welcome, and the work is there after signing in again', async ({
+  app,
+  server,
+}) => {
   const user = await server.signUp();
   await signIn(app, server, user);
-  await expect.poll(async () => (await user.call('GET', '/me')).body.targetTracks).toEqual(['medical']);
+  await expect
+    .poll(async () => (await user.call('GET', '/me')).body.targetTracks)
+    .toEqual(['medical']);
   await startPractice(app);
   await server.db.delete(sessions);
   await answer(app, 'w');
@@ -134,13 +166,20 @@ test('a rejected token returns to Welcome, and the work is there after signing i
 for (const language of ['bn', 'en'] as const) {
   test.describe(() => {
     test.use({ language });
-    test(`the account screens explain their errors and pass axe, in ${language}`, async ({ app, server }) => {
+    test(`the account screens explain their errors and pass axe, in ${language}`, async ({
+      app,
+      server,
+    }) => {
       const t = translatorFor(language);
       const check = async (name: string): Promise<void> => {
         await shoot(app, `${name}-${language}`);
         expect(await accessProblems(app)).toEqual([]);
       };
-      const refusedIn = async (field: string, value: string, submitLabel: string): Promise<void> => {
+      const refusedIn = async (
+        field: string,
+        value: string,
+        submitLabel: string,
+      ): Promise<void> => {
         await control(app, 'textbox', field).fill(value);
         await button(app, submitLabel).click();
         await expect(app.getByRole('alert')).toHaveText(language === 'bn' ? /^[^a-z]+$/ : /[a-z]/);

@@ -22,10 +22,19 @@ test.use({
 });
 
 // Google's page is a stand-in inside the browser, which answers as OpenID Connect's implicit flow does.
-test('Google’s popup hands its ID token to the app, which signs in with it', async ({ app, context, server }) => {
+test('Google’s popup hands its ID token to the app, which signs in with it', async ({
+  app,
+  context,
+  server,
+}) => {
   await context.route('https://accounts.google.com/**', async (route) => {
     const asked = Object.fromEntries(new URL(route.request().url()).searchParams);
-    const idToken = await new SignJWT({ email: 'nila@example.com', email_verified: true, name: 'Nila', nonce: asked.nonce })
+    const idToken = await new SignJWT({
+      email: 'nila@example.com',
+      email_verified: true,
+      name: 'Nila',
+      nonce: asked.nonce,
+    })
       .setProtectedHeader({ alg: 'RS256' })
       .setIssuer('https://accounts.google.com')
       .setAudience(asked.client_id!)
@@ -33,7 +42,10 @@ test('Google’s popup hands its ID token to the app, which signs in with it', a
       .setExpirationTime('5m')
       .sign(privateKey);
     const back = `${asked.redirect_uri}#state=${asked.state}&id_token=${idToken}`;
-    await route.fulfill({ contentType: 'text/html', body: `<script>location.replace(${JSON.stringify(back)})</script>` });
+    await route.fulfill({
+      contentType: 'text/html',
+      body: `<script>location.replace(${JSON.stringify(back)})</script>`,
+    });
   });
   await app.goto(`${server.url}/app/sign-in`);
   await button(app, 'Continue with Google').click();

@@ -26,11 +26,22 @@ const on = (type, fields, weight = 1) => ({
 
 const steps = fc.array(
   fc.oneof(
-    on('sit', { chosen: fc.dictionary(questionId, fc.option(fc.nat(3)), { minKeys: 1 }), kind: fc.constantFrom('practice', 'revision', 'paper') }, 4),
+    on(
+      'sit',
+      {
+        chosen: fc.dictionary(questionId, fc.option(fc.nat(3)), { minKeys: 1 }),
+        kind: fc.constantFrom('practice', 'revision', 'paper'),
+      },
+      4,
+    ),
     on('star', { questionId, starred: fc.boolean() }, 3),
     on('master', { questionId }, 2),
     on('undo', {}),
-    on('correct', { questionId, correctIndex: fc.nat(3), voided: fc.constantFrom(false, false, true) }),
+    on('correct', {
+      questionId,
+      correctIndex: fc.nat(3),
+      voided: fc.constantFrom(false, false, true),
+    }),
     on('setClock', { clockError }),
     on('download', {}),
     on('sync', {}, 4),
@@ -42,7 +53,17 @@ const steps = fc.array(
 
 /** Drops, repeats and holds back requests, and loses replies. */
 const badLink = (random, held) => async (send) => {
-  const fate = random.oneOf(['fine', 'fine', 'fine', 'fine', 'dropped', 'repeated', 'held', 'echoed', 'replyLost']);
+  const fate = random.oneOf([
+    'fine',
+    'fine',
+    'fine',
+    'fine',
+    'dropped',
+    'repeated',
+    'held',
+    'echoed',
+    'replyLost',
+  ]);
   if (fate === 'held' || fate === 'echoed') held.push(send);
   if (fate === 'repeated' || fate === 'replyLost') await send();
   if (['dropped', 'held', 'replyLost'].includes(fate)) throw new AppFailure('offline');
@@ -53,7 +74,13 @@ const byId = (items, id, value) => Object.fromEntries(items.map((item) => [item[
 
 async function viewOf({ db }, owner) {
   return {
-    attempts: byId(await attemptHistory(db, owner, 99), 'id', (a) => [a.score / 100, a.correct, a.wrong, a.skipped, a.synced]),
+    attempts: byId(await attemptHistory(db, owner, 99), 'id', (a) => [
+      a.score / 100,
+      a.correct,
+      a.wrong,
+      a.skipped,
+      a.synced,
+    ]),
     wrongCounts: byId(await listMistakes(db, owner, {}, 0), 'questionId', (m) => m.wrongCount),
     bookmarks: (await listBookmarks(db, owner)).map((b) => b.questionId).sort(),
   };
@@ -62,7 +89,13 @@ async function viewOf({ db }, owner) {
 async function serverView({ call }) {
   const get = async (name) => (await call('GET', `/${name}`)).body[name];
   return {
-    attempts: byId(await get('attempts'), 'id', (a) => [a.score, a.correct, a.wrong, a.skipped, true]),
+    attempts: byId(await get('attempts'), 'id', (a) => [
+      a.score,
+      a.correct,
+      a.wrong,
+      a.skipped,
+      true,
+    ]),
     wrongCounts: byId(await get('mistakes'), 'questionId', (m) => m.wrongCount),
     bookmarks: (await get('bookmarks')).map((b) => b.questionId).sort(),
   };
@@ -94,9 +127,19 @@ async function converges(script, clockErrors, seed) {
     const { write } = phone.db;
     const id = randomUUID();
     const actions = {
-      sit: async () => sat.push(await sit(phone.db, step.chosen, { id, owner, at: phone.now(), kind: step.kind, mode: 'test' })),
+      sit: async () =>
+        sat.push(
+          await sit(phone.db, step.chosen, {
+            id,
+            owner,
+            at: phone.now(),
+            kind: step.kind,
+            mode: 'test',
+          }),
+        ),
       star: () => write((tx) => setBookmark(tx, owner, step, phone.now())),
-      master: () => write((tx) => markMastered(tx, owner, { id, ...step })).then(() => masteryIds.push(id)),
+      master: () =>
+        write((tx) => markMastered(tx, owner, { id, ...step })).then(() => masteryIds.push(id)),
       undo: () => write((tx) => undoMastered(tx, owner, masteryIds.at(-1))),
       correct: () => editQuestion(server.db, step.questionId, step),
       setClock: () => (phone.clockErrorMs = step.clockError),
@@ -116,12 +159,16 @@ async function converges(script, clockErrors, seed) {
 
   const truth = await serverView(user);
   expect(Object.keys(truth.attempts).sort()).toEqual(sat.sort());
-  const schedules = await Promise.all(phones.map(({ db }) => db.all('SELECT question_id, due_day, mistake FROM progress')));
+  const schedules = await Promise.all(
+    phones.map(({ db }) => db.all('SELECT question_id, due_day, mistake FROM progress')),
+  );
   for (const [index, phone] of phones.entries()) {
     expect(await viewOf(phone, owner)).toEqual(truth);
     expect(schedules[index]).toEqual(schedules[0]);
     expect(await outboxStatus(phone.db, owner)).toEqual({ results: 0, waiting: 0, refused: [] });
-    expect(await lackingText(phone.db, [...Object.keys(truth.wrongCounts), ...truth.bookmarks])).toEqual([]);
+    expect(
+      await lackingText(phone.db, [...Object.keys(truth.wrongCounts), ...truth.bookmarks]),
+    ).toEqual([]);
   }
 }
 

@@ -28,7 +28,8 @@ export async function newPhone(serverUrl: string, database?: Database): Promise<
   const direct = create({ baseURL: serverUrl, proxy: false });
   direct.interceptors.response.use(null, (error) => Promise.reject(httpFailure(error)));
   const overLink = create();
-  overLink.request = ((config) => phone.link(() => (phone.requests++, direct.request(config)))) as typeof direct.request;
+  overLink.request = ((config) =>
+    phone.link(() => (phone.requests++, direct.request(config)))) as typeof direct.request;
 
   const phone: Phone = {
     db,
@@ -40,7 +41,8 @@ export async function newPhone(serverUrl: string, database?: Database): Promise<
       const { data } = await direct.get<Pack>(`/packs/${packId}`);
       await db.write((tx) => installPack(tx, data, phone.now()));
     },
-    sync: ({ id, token }) => syncOnce({ db, owner: id, api: syncApi(overLink, token), now: phone.now }),
+    sync: ({ id, token }) =>
+      syncOnce({ db, owner: id, api: syncApi(overLink, token), now: phone.now }),
   };
   return phone;
 }

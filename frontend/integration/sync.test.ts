@@ -28,8 +28,10 @@ async function phoneWithChapter() {
   await fresh.download('chapter-phy1-02');
   return fresh;
 }
-const practise = (chosen, more) => sit(phone.db, chosen, { id: randomUUID(), owner: user.id, ...more });
-const star = (on, starred, owner = user.id) => on.db.write((tx) => setBookmark(tx, owner, { questionId: q(0), starred }, on.now()));
+const practise = (chosen, more) =>
+  sit(phone.db, chosen, { id: randomUUID(), owner: user.id, ...more });
+const star = (on, starred, owner = user.id) =>
+  on.db.write((tx) => setBookmark(tx, owner, { questionId: q(0), starred }, on.now()));
 const onServer = async ({ call }, name) => (await call('GET', `/${name}`)).body[name];
 const textsOn = async ({ db }, ids) => (await loadQuestions(db, ids)).questions.map(({ id }) => id);
 
@@ -47,9 +49,18 @@ test('a shared phone: B sees and uploads nothing of A’s, and A’s work upload
   await star(phone, true);
 
   await phone.sync(b);
-  expect([await onServer(b, 'attempts'), await onServer(b, 'bookmarks'), await onServer(user, 'attempts')]).toEqual([[], [], []]);
+  expect([
+    await onServer(b, 'attempts'),
+    await onServer(b, 'bookmarks'),
+    await onServer(user, 'attempts'),
+  ]).toEqual([[], [], []]);
   for (const owner of [b.id, 'guest']) {
-    const seen = [attemptHistory(phone.db, owner, 9), listMistakes(phone.db, owner, {}, 0), listBookmarks(phone.db, owner), chapterTotals(phone.db, owner)];
+    const seen = [
+      attemptHistory(phone.db, owner, 9),
+      listMistakes(phone.db, owner, {}, 0),
+      listBookmarks(phone.db, owner),
+      chapterTotals(phone.db, owner),
+    ];
     expect(await Promise.all(seen)).toEqual([[], [], [], []]);
   }
 
@@ -75,14 +86,21 @@ test('a guest’s records join the account, and a merge that is cut off is repea
   expect(await onServer(user, 'bookmarks')).toHaveLength(1);
   expect(await listMistakes(phone.db, user.id, {}, 0)).toMatchObject([{ wrongCount: 61 }]);
   expect(await chapterTotals(phone.db, user.id)).toMatchObject([{ answered: 61, seen: 1 }]);
-  expect([await guestRecords(phone.db), await chapterTotals(phone.db, 'guest')]).toEqual([null, []]);
+  expect([await guestRecords(phone.db), await chapterTotals(phone.db, 'guest')]).toEqual([
+    null,
+    [],
+  ]);
 });
 
 test('refused items are kept with their reasons, and hold nothing else back', async () => {
   await phone.db.write(async (tx) => {
     await installPack(tx, pack([question('gone')]), 0);
     await enqueue(tx, user.id, { kind: 'profile', key: 'language', payload: { language: 'fr' } });
-    await enqueue(tx, user.id, { kind: 'profile', key: 'targetTracks', payload: { targetTracks: ['gst'] } });
+    await enqueue(tx, user.id, {
+      kind: 'profile',
+      key: 'targetTracks',
+      payload: { targetTracks: ['gst'] },
+    });
   });
   const [refused, taken] = [await practise({ gone: 0 }), await practise({ [q(0)]: 0 })];
   await phone.sync(user);
@@ -96,18 +114,27 @@ test('refused items are kept with their reasons, and hold nothing else back', as
   expect(await selectAttempts(phone.db, 'id = ?', refused)).toMatchObject([{ synced: false }]);
 });
 
-test.each([1, -1])('the later tap wins when the other phone’s clock is %i year off', async (years) => {
-  const skewed = await phoneWithChapter();
-  skewed.clockErrorMs = years * 365 * 86_400_000;
-  for (const [first, second] of [[skewed, phone], [phone, skewed]]) {
-    await star(first, true);
-    // Well past the error of measuring a clock through one request.
-    await sleep(600);
-    await star(second, false);
-    for (const each of [second, first, second]) await each.sync(user);
-    expect([await listBookmarks(first.db, user.id), await onServer(user, 'bookmarks')]).toEqual([[], []]);
-  }
-});
+test.each([1, -1])(
+  'the later tap wins when the other phone’s clock is %i year off',
+  async (years) => {
+    const skewed = await phoneWithChapter();
+    skewed.clockErrorMs = years * 365 * 86_400_000;
+    for (const [first, second] of [
+      [skewed, phone],
+      [phone, skewed],
+    ]) {
+      await star(first, true);
+      // Well past the error of measuring a clock through one request.
+      await sleep(600);
+      await star(second, false);
+      for (const each of [second, first, second]) await each.sync(user);
+      expect([await listBookmarks(first.db, user.id), await onServer(user, 'bookmarks')]).toEqual([
+        [],
+        [],
+      ]);
+    }
+  },
+);
 
 test('a tap made while the last one is on its way is not lost', async () => {
   await star(phone, true);
@@ -128,7 +155,9 @@ test('a new phone gets the history with the texts that it needs, and later corre
   await star(phone, true);
   await phone.sync(user);
   await editQuestion(server.db, q(1), { id: 'generated', ownerId: user.id });
-  await server.db.transaction((tx) => addAiSet(tx, user.id, { id: 'set', questionIds: ['generated'] }));
+  await server.db.transaction((tx) =>
+    addAiSet(tx, user.id, { id: 'set', questionIds: ['generated'] }),
+  );
 
   const fresh = await newPhone(server.url);
   await fresh.sync(user);
@@ -138,13 +167,18 @@ test('a new phone gets the history with the texts that it needs, and later corre
   await editQuestion(server.db, q(8), { correctIndex: 3, explanation: 'Corrected' });
   await fresh.sync(user);
   expect(await mistakeTotals(fresh.db, user.id, 0)).toMatchObject({ total: 2 });
-  expect((await loadQuestions(fresh.db, [q(8)])).questions).toMatchObject([{ correctIndex: 3, explanation: 'Corrected' }]);
+  expect((await loadQuestions(fresh.db, [q(8)])).questions).toMatchObject([
+    { correctIndex: 3, explanation: 'Corrected' },
+  ]);
 });
 
 test('the server’s tournament attempt replaces the sitting, and makes its mistakes once', async () => {
   await practise({ [q(0)]: 1 }, { kind: 'tournament', mode: 'test', refId: 'daily' });
   await phone.sync(user);
-  const entry = attemptOf({ [q(0)]: 1 }, { kind: 'tournament', mode: 'test', refId: 'daily', markPerQ: 1, negativeMark: 0.25 });
+  const entry = attemptOf(
+    { [q(0)]: 1 },
+    { kind: 'tournament', mode: 'test', refId: 'daily', markPerQ: 1, negativeMark: 0.25 },
+  );
   await server.db.transaction((tx) => addAttempts(tx, user.id, [entry]));
   await phone.sync(user);
   await phone.db.write((tx) => tx.run('DELETE FROM cursors'));
@@ -159,9 +193,14 @@ test('a deleted account leaves nothing on the phone, and the guest’s records s
   await practise({ [q(1)]: 0 }, { owner: 'guest' });
   await star(phone, true);
   await phone.sync(user);
-  await phone.db.write((tx) => deletePacks(tx, ['chapter-phy1-02']).then(() => forgetOwner(tx, user.id)));
+  await phone.db.write((tx) =>
+    deletePacks(tx, ['chapter-phy1-02']).then(() => forgetOwner(tx, user.id)),
+  );
 
-  const tables = await phone.db.all(`SELECT t.name FROM sqlite_master t, pragma_table_info(t.name) c WHERE c.name = 'owner'`);
-  for (const { name } of tables) expect(await phone.db.all(`SELECT * FROM ${name} WHERE owner <> 'guest'`), name).toEqual([]);
+  const tables = await phone.db.all(
+    `SELECT t.name FROM sqlite_master t, pragma_table_info(t.name) c WHERE c.name = 'owner'`,
+  );
+  for (const { name } of tables)
+    expect(await phone.db.all(`SELECT * FROM ${name} WHERE owner <> 'guest'`), name).toEqual([]);
   expect(await textsOn(phone, [q(0), q(1)])).toEqual([q(1)]);
 });

@@ -39,14 +39,18 @@ export async function beginSession(db: Database, { token, user }: SignedIn): Pro
 
 /** Returns to Welcome. The account's records stay on the phone, hidden, unless it is `deleted`. */
 export async function endSession(db: Database, deleted?: string): Promise<void> {
+  const atWelcome = { welcomed: false, targets: [] };
   accountStore.setState(SIGNED_OUT);
-  preferencesStore.setState({ welcomed: false, targets: [] });
-  await keepToken(null);
-  await db.write(async (tx) => {
-    await writeSetting(tx, SETTING, null);
-    await writePreferences(tx);
-    if (deleted) await forgetOwner(tx, deleted);
-  });
+  try {
+    await keepToken(null);
+    await db.write(async (tx) => {
+      await writeSetting(tx, SETTING, null);
+      await writePreferences(tx, atWelcome);
+      if (deleted) await forgetOwner(tx, deleted);
+    });
+  } finally {
+    preferencesStore.setState(atWelcome);
+  }
 }
 
 /** Takes the server's copy of the profile, unless another account has signed in meanwhile. */
@@ -69,5 +73,5 @@ export async function refreshProfile(db: Database): Promise<void> {
   const changedHere = unsent.length > 0 || preferencesStore.getState().targets !== targets;
   if (changedHere || user.targetTracks.length === 0 || user.id !== known.id) return;
   preferencesStore.setState({ targets: user.targetTracks });
-  await db.write(writePreferences);
+  await db.write((tx) => writePreferences(tx, { targets: user.targetTracks }));
 }

@@ -26,7 +26,9 @@ function sample(schema, id) {
   if (type === 'integer' || type === 'number') return Math.max(minimum ?? 0, 0);
   if (type === 'array') return Array.from({ length: minItems || 1 }, () => sample(items ?? {}, id));
   if (type === 'boolean') return true;
-  return Object.fromEntries(Object.entries(properties).map(([name, each]) => [name, sample(each, id)]));
+  return Object.fromEntries(
+    Object.entries(properties).map(([name, each]) => [name, sample(each, id)]),
+  );
 }
 
 /** Calls every route with every id, and gives what came back. */
@@ -35,18 +37,28 @@ async function walk(newCaller) {
   for (const { method, path, parameters = [], requestBody, 'x-access': access } of routes) {
     const body = requestBody?.content['application/json']?.schema;
     for (const id of body || parameters.length > 0 ? ids : ids.slice(0, 1)) {
-      const query = parameters.filter((each) => each.in === 'query').map(({ name, schema }) => [name, sample(schema, id)]);
+      const query = parameters
+        .filter((each) => each.in === 'query')
+        .map(({ name, schema }) => [name, sample(schema, id)]);
       const url = `${path.replace(/\{[^}]+\}/g, id)}?${new URLSearchParams(query)}`;
       const reply = await (await newCaller())(method, url, body && sample(body, id));
-      visits.push({ route: `${method} ${url}`, access, status: reply.status, text: JSON.stringify(reply.body) });
+      visits.push({
+        route: `${method} ${url}`,
+        access,
+        status: reply.status,
+        text: JSON.stringify(reply.body),
+      });
     }
   }
   return visits;
 }
 
-const routesWhere = (visits, isWrong) => visits.filter(isWrong).map(({ route, status }) => `${route}: ${status}`);
+const routesWhere = (visits, isWrong) =>
+  visits.filter(isWrong).map(({ route, status }) => `${route}: ${status}`);
 const ownRecords = () =>
-  Promise.all(['/me', '/attempts', '/sync/pull'].map(async (path) => (await owner.call('GET', path)).body));
+  Promise.all(
+    ['/me', '/attempts', '/sync/pull'].map(async (path) => (await owner.call('GET', path)).body),
+  );
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -63,12 +75,28 @@ beforeAll(async () => {
     attempts: [attemptOf({ generated: 1, [PUBLISHED]: 1 }, { id: 'attempt', refId: OWN })],
     bookmarks: [{ questionId: PUBLISHED, starred: true, changedAt: new Date().toISOString() }],
   });
-  ids = [PUBLISHED, 'sealed', 'draft', 'generated', 'set', 'attempt', owner.id, 'phy1-02', 'chapter-phy1-02'];
+  ids = [
+    PUBLISHED,
+    'sealed',
+    'draft',
+    'generated',
+    'set',
+    'attempt',
+    owner.id,
+    'phy1-02',
+    'chapter-phy1-02',
+  ];
 
   const { paths } = (await server.call('GET', '/openapi.json')).body;
   const deletesAccount = ({ method, path }) => Number(method === 'DELETE' && path === '/me');
   routes = Object.entries(paths)
-    .flatMap(([path, methods]) => Object.entries(methods).map(([method, about]) => ({ ...about, path, method: method.toUpperCase() })))
+    .flatMap(([path, methods]) =>
+      Object.entries(methods).map(([method, about]) => ({
+        ...about,
+        path,
+        method: method.toUpperCase(),
+      })),
+    )
     .sort((a, b) => deletesAccount(a) - deletesAccount(b));
 });
 afterAll(() => server.close());
@@ -77,30 +105,49 @@ test('every route says who may call it, and a guest may write almost nowhere', (
   expect(routes.length).toBeGreaterThan(15);
   for (const { method, path, 'x-access': access } of routes) {
     const mayBePublic = method === 'GET' || PUBLIC_WRITES.test(path);
-    const allowed = path.startsWith('/editor/') ? ['editor'] : ['candidate', mayBePublic && 'public'];
+    const allowed = path.startsWith('/editor/')
+      ? ['editor']
+      : ['candidate', mayBePublic && 'public'];
     expect(allowed, `${method} ${path}`).toContain(access);
   }
 });
 
 test.each([
   ['a guest', async () => server.call, { candidate: 401, editor: 401 }],
-  ['a made-up token', async () => callerFor(server.url, 'made-up'), { candidate: 401, editor: 401 }],
+  [
+    'a made-up token',
+    async () => callerFor(server.url, 'made-up'),
+    { candidate: 401, editor: 401 },
+  ],
   ['another candidate', async () => (await server.signUp()).call, { editor: 403 }],
-])('%s is kept out, learns no secret and changes nothing of the owner’s', async (_, newCaller, refusals) => {
-  const before = await ownRecords();
-  const visits = await walk(newCaller);
+])(
+  '%s is kept out, learns no secret and changes nothing of the owner’s',
+  async (_, newCaller, refusals) => {
+    const before = await ownRecords();
+    const visits = await walk(newCaller);
 
-  expect(routesWhere(visits, ({ access, status }) => status !== (refusals[access] ?? status))).toEqual([]);
-  expect(routesWhere(visits, ({ text }) => text.includes(STAFF) || text.includes(OWN))).toEqual([]);
-  expect(routesWhere(visits, ({ status }) => status === 500)).toEqual([]);
-  expect(await ownRecords()).toEqual(before);
-});
+    expect(
+      routesWhere(visits, ({ access, status }) => status !== (refusals[access] ?? status)),
+    ).toEqual([]);
+    expect(routesWhere(visits, ({ text }) => text.includes(STAFF) || text.includes(OWN))).toEqual(
+      [],
+    );
+    expect(routesWhere(visits, ({ status }) => status === 500)).toEqual([]);
+    expect(await ownRecords()).toEqual(before);
+  },
+);
 
 test('a candidate reaches their own records, and nothing of the editors’', async () => {
-  const visits = await walk(async () => callerFor(server.url, await openSession(server.db, owner.id, server.clock.now())));
+  const visits = await walk(async () =>
+    callerFor(server.url, await openSession(server.db, owner.id, server.clock.now())),
+  );
 
-  expect(routesWhere(visits, ({ access, status }) => access === 'editor' && status !== 403)).toEqual([]);
-  expect(routesWhere(visits, ({ text, status }) => text.includes(STAFF) || status === 500)).toEqual([]);
+  expect(
+    routesWhere(visits, ({ access, status }) => access === 'editor' && status !== 403),
+  ).toEqual([]);
+  expect(routesWhere(visits, ({ text, status }) => text.includes(STAFF) || status === 500)).toEqual(
+    [],
+  );
   // The walk's requests are well formed enough to find a secret where there is one to find.
   expect(routesWhere(visits, ({ text }) => text.includes(OWN))).toEqual(
     expect.arrayContaining(['GET /me?: 200', 'POST /attempts?: 200', 'POST /sync/questions?: 200']),

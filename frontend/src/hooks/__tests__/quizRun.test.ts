@@ -12,7 +12,11 @@ beforeEach(async () => {
   jest.spyOn(Date, 'now').mockImplementation(() => now);
   db = await getDatabase();
   await db.write((tx) => installPack(tx, pack(questions(2)), now));
-  attemptId = await sit(db, { q0: null, q1: null }, { mode: 'test', deadline: now + 600_000, finish: false });
+  attemptId = await sit(
+    db,
+    { q0: null, q1: null },
+    { mode: 'test', deadline: now + 600_000, finish: false },
+  );
 });
 afterEach(() => jest.restoreAllMocks());
 
@@ -39,7 +43,10 @@ test('a quiz resumes with its answers, flags, times, order and place', async () 
   expect(session).toEqual(run.state().session);
   expect(session).toMatchObject({
     attempt: { position: 1, deadline: NOW + 600_000 },
-    items: [{ chosen: 2, timeMs: 3000 }, { flagged: true, timeMs: 1000 }],
+    items: [
+      { chosen: 2, timeMs: 3000 },
+      { flagged: true, timeMs: 1000 },
+    ],
   });
 });
 
