@@ -19,8 +19,6 @@ async function writeServiceWorker() {
       'icon-192.png',
       'favicon.ico',
     ],
-    // Fonts and wasm are exported under a folder named node_modules, which is ignored by default.
-    globIgnores: [],
     swDest: join(OUT, 'sw.js'),
     navigateFallback: 'index.html',
     // A hash in the name lets the worker reuse the page's own download.

@@ -1,4 +1,5 @@
 import Award from 'lucide-react-native/icons/award';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
@@ -69,7 +70,7 @@ export const MistakeCard = memo(function MistakeCard({
           {t('mistakes.offer')}
         </Text>
       )}
-      <Row wrap justify="flex-end">
+      <Row wrap justify="space-between" gap="none">
         <Button
           compact
           variant={offerMastery ? 'primary' : 'plain'}
@@ -80,7 +81,8 @@ export const MistakeCard = memo(function MistakeCard({
         />
         <Button
           compact
-          variant="soft"
+          variant="plain"
+          icon={BookOpen}
           label={t('mistakes.solution')}
           onPress={() => openQuestion(questionId)}
         />

@@ -16,8 +16,8 @@ import { useLocale } from '@/i18n';
 import { haptic } from '@/lib/haptics';
 import { space } from '@/theme';
 
-/** The most of the screen that a fresh verdict may scroll into, so that the options stay in sight. */
-const VERDICT_SHARE = 0.45;
+/** The most of the screen that a fresh verdict may scroll into, so that the question stays near. */
+const VERDICT_SHARE = 0.3;
 
 function VerdictLine({
   item,

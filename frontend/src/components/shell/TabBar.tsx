@@ -10,7 +10,7 @@ import { Platform } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { Frosted } from '@/components/ui/Frosted';
 import { useLocale } from '@/i18n';
-import { space, themedStyles } from '@/theme';
+import { themedStyles } from '@/theme';
 
 export const TABS = [
   { name: 'index', label: 'common.home', icon: House },
@@ -65,14 +65,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = themedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
-    paddingHorizontal: space.xs,
+
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
   floating: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   tab: {
     flexGrow: 1,
-    minWidth: 52,
+    minWidth: '18%',
     minHeight: TAB_BAR_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',

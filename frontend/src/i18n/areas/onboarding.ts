@@ -11,7 +11,7 @@ export const onboarding = {
     'The starter questions are model-written and model-checked, not reviewed by teachers. When in doubt, check your textbook.',
   ],
   understood: ['বুঝেছি', 'I understand'],
-  headline: ['ভর্তি প্রস্তুতি, ঘরে বসেই', 'Admission prep, from home'],
+  headline: ['ভর্তি প্রস্তুতি,\nঘরে বসেই', 'Admission prep, from home'],
   promise: [
     'অধ্যায়ভিত্তিক অনুশীলন, অফলাইন প্রশ্নব্যাংক আর লাইভ টুর্নামেন্ট। সম্পূর্ণ বিনামূল্যে।',
     'Chapter practice, an offline question bank and live tournaments. Always free.',

@@ -1,6 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { Chip, FilterTabs, Row, SelectSheet, type Choice } from '@/components/ui';
 import { useChapterName } from '@/hooks/useChapterName';
@@ -82,29 +83,31 @@ export function MistakeFilters({ groups, filters, onChange }: MistakeFiltersProp
         value={filters.subjectId}
         onChange={(subjectId) => set({ subjectId, chapterId: null })}
       />
-      <Row wrap>
-        <Chip
-          icon={CalendarClock}
-          label={t('mistakes.due')}
-          selected={filters.dueOnly}
-          onPress={() => set({ dueOnly: !filters.dueOnly })}
-        />
-        <MenuChip<string | null>
-          title={t('mistakes.chapter')}
-          options={[{ value: null, label: t('mistakes.anyChapter') }, ...chapters]}
-          value={filters.chapterId}
-          onChange={(chapterId) => set({ chapterId })}
-        />
-        <MenuChip
-          title={t('mistakes.timesWrong')}
-          options={[1, 2, 3, 5].map((count) => ({
-            value: count,
-            label: t(count === 1 ? 'mistakes.anyTimes' : 'mistakes.atLeast', { count }),
-          }))}
-          value={filters.minWrong}
-          onChange={(minWrong) => set({ minWrong })}
-        />
-      </Row>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <Row>
+          <Chip
+            icon={CalendarClock}
+            label={t('mistakes.due')}
+            selected={filters.dueOnly}
+            onPress={() => set({ dueOnly: !filters.dueOnly })}
+          />
+          <MenuChip<string | null>
+            title={t('mistakes.chapter')}
+            options={[{ value: null, label: t('mistakes.anyChapter') }, ...chapters]}
+            value={filters.chapterId}
+            onChange={(chapterId) => set({ chapterId })}
+          />
+          <MenuChip
+            title={t('mistakes.timesWrong')}
+            options={[1, 2, 3, 5].map((count) => ({
+              value: count,
+              label: t(count === 1 ? 'mistakes.anyTimes' : 'mistakes.atLeast', { count }),
+            }))}
+            value={filters.minWrong}
+            onChange={(minWrong) => set({ minWrong })}
+          />
+        </Row>
+      </ScrollView>
     </>
   );
 }

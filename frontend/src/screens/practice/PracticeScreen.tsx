@@ -2,7 +2,7 @@ import type { Catalog, CatalogSubject } from '@medha/core/bank/catalog';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { subjectEmblem } from '@/components/emblems';
 import { RevisionLinks } from '@/components/practice/RevisionLinks';
@@ -29,9 +29,13 @@ function SubjectCard({
   catalog: Catalog;
 }): ReactElement {
   const { t, nameOf } = useLocale();
+  const largeText = useWindowDimensions().fontScale > 1.15;
   const count = catalog.chapters.filter((chapter) => chapter.subjectId === subject.id).length;
   return (
-    <Card style={styles.subject} onPress={() => router.push(`/subject/${subject.id}`)}>
+    <Card
+      style={largeText ? styles.whole : styles.half}
+      onPress={() => router.push(`/subject/${subject.id}`)}
+    >
       <Artwork {...subjectEmblem(subject.id)} size={52} />
       <Column gap="none">
         <Text bold>{nameOf(subject)}</Text>
@@ -68,5 +72,7 @@ export function PracticeScreen(): ReactElement {
   );
 }
 
-// Two to a row, or one when large text makes a name wider than half of it.
-const styles = StyleSheet.create({ subject: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexBasis: '45%' },
+  whole: { flexBasis: '100%' },
+});
