@@ -33,7 +33,7 @@ export const LIGHT: Palette = {
   outline: '#8E8D9B',
   text: '#17171C',
   secondary: '#4A4A55',
-  muted: '#6B6A78',
+  muted: '#696876',
   onFill: '#FFFFFF',
   scrim: 'rgba(14, 14, 18, 0.45)',
   brand: { fill: '#5A55D9', soft: '#F3F1FB', text: '#443FBF' },
