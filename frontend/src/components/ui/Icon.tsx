@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, useColors, type Tone } from '@/theme';
@@ -13,7 +13,12 @@ interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({ icon: Glyph, color = 'text', size = 20, filled }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 20,
+  filled,
+}: IconProps): ReactElement {
   const colors = useColors();
   const stroke = textColor(colors, color);
   const hue = colors[color];
@@ -27,7 +32,7 @@ export function Icon({ icon: Glyph, color = 'text', size = 20, filled }: IconPro
       style={styles.fixed}
     />
   );
-}
+});
 
 interface IconDiscProps {
   icon: LucideIcon;
