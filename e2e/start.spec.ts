@@ -9,7 +9,7 @@ test('the disclaimer comes first, from any address, and only once', async ({ pag
   await button(page, 'I understand').click();
   await button(page, 'Continue as guest').click();
   await expect(button(page, 'Continue')).toBeDisabled();
-  await page.getByRole('checkbox', { name: 'Engineering' }).click();
+  await page.getByRole('checkbox', { name: 'Engineering' }).press('Space');
   await button(page, 'Continue').click();
   await control(page, 'tab', 'Practice').click();
   await button(page, /^physics/).waitFor();

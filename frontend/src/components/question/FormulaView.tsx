@@ -1,7 +1,10 @@
 import { formulaPaths, type Formula, type Typeset } from '@medha/core/text/formula';
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import ChevronsLeftRight from 'lucide-react-native/icons/chevrons-left-right';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+
+import { Icon } from '@/components/ui/Icon';
 
 /** The maths face has a smaller x-height than the text face. */
 const OPTICAL_SCALE = 1.12;
@@ -11,6 +14,24 @@ const LINE_MIDDLE = 254 / OPTICAL_SCALE;
 const MARGIN = 60;
 /** Narrower than this, a formula fits any line. */
 const ALWAYS_FITS = 140;
+
+/** Phones hide scrollbars, so a formula that runs past the line says so with an arrow. */
+function Sideways({ width, children }: { width: number; children: ReactNode }): ReactElement {
+  const [overflows, setOverflows] = useState(false);
+  return (
+    <View style={styles.sideways}>
+      <ScrollView
+        horizontal
+        tabIndex={overflows ? 0 : undefined}
+        onLayout={({ nativeEvent }) => setOverflows(nativeEvent.layout.width < width - 2)}
+        style={styles.scroller}
+      >
+        {children}
+      </ScrollView>
+      {overflows && <Icon icon={ChevronsLeftRight} color="brand" size={18} />}
+    </View>
+  );
+}
 
 interface FormulaViewProps {
   tex: string;
@@ -46,15 +67,15 @@ export function FormulaView({
       ))}
     </Svg>
   );
-  if (width * pixels < ALWAYS_FITS) return drawing;
-  return (
-    <ScrollView horizontal persistentScrollbar style={styles.scroller}>
-      {drawing}
-    </ScrollView>
+  return width * pixels < ALWAYS_FITS ? (
+    drawing
+  ) : (
+    <Sideways width={width * pixels}>{drawing}</Sideways>
   );
 }
 
 const styles = StyleSheet.create({
   drawing: { flexShrink: 0 },
+  sideways: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, maxWidth: '100%' },
   scroller: { flexGrow: 0, flexShrink: 1 },
 });
