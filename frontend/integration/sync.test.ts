@@ -4,7 +4,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { addAttempts } from '../../backend/src/attempts/store';
+import { attempts, masteries } from '../../backend/src/attempts/tables';
 import { addAiSet } from '../../backend/src/sync/changes';
+import { bookmarks, changeCounters } from '../../backend/src/sync/tables';
 import { attemptOf, editQuestion } from '../../backend/src/testing/records';
 import { startTestServer } from '../../backend/src/testing/testServer';
 import { pack, question, sit } from '../src/db/__tests__/fixtures';
@@ -12,7 +14,7 @@ import { attemptHistory, selectAttempts } from '../src/db/attempts/read';
 import { deletePacks, installPack } from '../src/db/bank/packs';
 import { loadQuestions } from '../src/db/bank/questions';
 import { listBookmarks, setBookmark } from '../src/db/history/bookmarks';
-import { listMistakes, mistakeTotals } from '../src/db/history/mistakes';
+import { listMistakes, markMastered, mistakeTotals } from '../src/db/history/mistakes';
 import { chapterTotals } from '../src/db/history/totals';
 import { enqueue, outboxStatus } from '../src/db/outbox';
 import { adoptGuestRecords, forgetOwner, guestRecords } from '../src/db/owners';
@@ -186,6 +188,20 @@ test('the server’s tournament attempt replaces the sitting, and makes its mist
 
   expect(await selectAttempts(phone.db, 'true')).toMatchObject([{ id: entry.id, score: -25 }]);
   expect(await listMistakes(phone.db, user.id, {}, 0)).toMatchObject([{ wrongCount: 1 }]);
+});
+
+test('a server restored from an older backup gets back what the phone still has', async () => {
+  await practise({ [q(0)]: 1, [q(1)]: 0 });
+  await star(phone, true);
+  await phone.db.write((tx) => markMastered(tx, user.id, { id: 'm', questionId: q(1) }));
+  await phone.sync(user);
+  for (const table of [attempts, masteries, bookmarks, changeCounters])
+    await server.db.delete(table);
+  await phone.sync(user);
+  await phone.sync(user);
+
+  expect(await onServer(user, 'mistakes')).toMatchObject([{ questionId: q(0), wrongCount: 1 }]);
+  expect(await onServer(user, 'bookmarks')).toHaveLength(1);
 });
 
 test('a deleted account leaves nothing on the phone, and the guest’s records stay', async () => {

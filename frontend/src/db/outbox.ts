@@ -93,3 +93,19 @@ export async function retryRefused(tx: Transaction, owner: string): Promise<void
   await tx.run('UPDATE outbox SET refusal = NULL WHERE owner = ?', owner);
   tx.changed('outbox', 'queued');
 }
+
+/** Queues everything that the server once acknowledged, after it was restored from a backup. */
+export async function requeueHistory(tx: Transaction, owner: string): Promise<void> {
+  await tx.run(
+    `INSERT OR IGNORE INTO outbox (owner, kind, key, payload)
+     SELECT owner, 'attempt', id, NULL FROM attempts WHERE owner = ?1 AND synced AND kind <> 'tournament'
+     UNION ALL SELECT owner, 'mastery', id, json_object('id', id, 'questionId', question_id,
+         'covers', json(covers), 'undone', json(iif(undone, 'true', 'false')))
+       FROM masteries WHERE owner = ?1
+     UNION ALL SELECT owner, 'bookmark', question_id, json_object('tappedAt', 0, 'replaces', server_time,
+         'starred', json(iif(starred, 'true', 'false')))
+       FROM bookmarks WHERE owner = ?1`,
+    owner,
+  );
+  tx.changed('outbox', 'queued');
+}

@@ -10,7 +10,7 @@ import { keepToken, readToken } from '@/lib/tokenVault';
 import { accountStore, SIGNED_OUT } from '@/store/account';
 import { preferencesStore } from '@/store/preferences';
 
-import { savePreferences, writePreferences } from './usePreferences';
+import { queueForProfile, writePreferences } from './usePreferences';
 
 const SETTING = 'account';
 
@@ -24,17 +24,23 @@ export async function restoreSession(db: Database): Promise<void> {
 }
 
 export async function beginSession(db: Database, { token, user }: SignedIn): Promise<void> {
+  // An account that has been set up brings its own choices; a new one takes this phone's.
+  const isSetUp = user.targetTracks.length > 0;
+  const own = { targets: user.targetTracks, language: user.language };
+  const { targets, language } = isSetUp ? own : preferencesStore.getState();
+  const choices = { targets, language, welcomed: true };
+
   // The old account leaves the disk first, so that no crash can pair it with the new token.
   await db.write((tx) => writeSetting(tx, SETTING, null));
   await keepToken(token);
-  await db.write((tx) => writeSetting(tx, SETTING, user));
+  await db.write(async (tx) => {
+    await writeSetting(tx, SETTING, user);
+    await writePreferences(tx, choices);
+    if (!isSetUp) await queueForProfile(tx, user.id, choices);
+  });
   accountStore.setState({ user, token, rejected: false });
+  preferencesStore.setState(choices);
   keepStorage();
-  // An account that has been set up brings its own choices; a new one takes this phone's.
-  const here = preferencesStore.getState();
-  const { targets, language } =
-    user.targetTracks.length > 0 ? { targets: user.targetTracks, language: user.language } : here;
-  await savePreferences({ targets, language, welcomed: true });
 }
 
 /** Returns to Welcome. The account's records stay on the phone, hidden, unless it is `deleted`. */

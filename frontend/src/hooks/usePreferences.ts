@@ -18,20 +18,26 @@ export async function loadPreferences(db: Database): Promise<void> {
 export const writePreferences = (tx: Transaction, patch: Partial<Preferences>): Promise<void> =>
   patchSetting(tx, SETTING, patch);
 
+export async function queueForProfile(
+  tx: Transaction,
+  owner: string,
+  { targets, language }: Partial<Preferences>,
+): Promise<void> {
+  for (const [key, value] of Object.entries({ targetTracks: targets, language })) {
+    if (value) await enqueue(tx, owner, { kind: 'profile', key, payload: { [key]: value } });
+  }
+}
+
 /**
  * Shows once it is on disk, so what was seen survives a kill; on a full disk it still lasts until
  * the app closes. Targets and language go to the profile too.
  */
 export function savePreferences(patch: Partial<Preferences>): Promise<void> {
   const { user } = accountStore.getState();
-  const profile = { targetTracks: patch.targets, language: patch.language };
   return withDatabase((db) =>
     db.write(async (tx) => {
       await writePreferences(tx, patch);
-      for (const [key, value] of Object.entries(profile)) {
-        if (user && value)
-          await enqueue(tx, user.id, { kind: 'profile', key, payload: { [key]: value } });
-      }
+      if (user) await queueForProfile(tx, user.id, patch);
     }),
   ).finally(() => preferencesStore.setState(patch));
 }

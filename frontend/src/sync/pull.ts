@@ -4,6 +4,7 @@ import { readCursor, saveCursor } from '../db/cursors';
 import { storeAiSets } from '../db/history/aiSets';
 import { storeBookmarks } from '../db/history/bookmarks';
 import { storeMasteries } from '../db/history/mistakes';
+import { requeueHistory } from '../db/outbox';
 import type { SyncContext } from './context';
 import { fetchNeededTexts, fetchQuestionTexts } from './questionTexts';
 
@@ -18,6 +19,7 @@ export async function pull(context: SyncContext): Promise<void> {
       return;
 
     await db.write(async (tx) => {
+      if (cursor.after < before.after) await requeueHistory(tx, owner);
       await storeKeys(tx, keys);
       await storeMasteries(tx, owner, masteries);
       await storePulledAttempts(tx, owner, page.attempts);
