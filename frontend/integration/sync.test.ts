@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
@@ -126,8 +125,8 @@ test.each([1, -1])(
       [phone, skewed],
     ]) {
       await star(first, true);
-      // Well past the error of measuring a clock through one request.
-      await sleep(600);
+      server.clock.advance(60_000);
+      for (const each of [first, second]) each.clockErrorMs += 60_000;
       await star(second, false);
       for (const each of [second, first, second]) await each.sync(user);
       expect([await listBookmarks(first.db, user.id), await onServer(user, 'bookmarks')]).toEqual([
