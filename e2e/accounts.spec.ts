@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { sessions } from '../backend/src/accounts/tables';
+import type { Caller, TestServer } from '../backend/src/testing/testServer';
 import { callerOf, enterCode, signIn } from './support/account';
 import {
   accessProblems,
@@ -14,7 +15,8 @@ import {
 import { expect, test } from './support/fixtures';
 import { answer, startPractice, submit } from './support/quiz';
 
-const listed = async ({ call }, name: string) => (await call('GET', `/${name}`)).body[name];
+const listed = async ({ call }: { call: Caller }, name: string) =>
+  (await call('GET', `/${name}`)).body[name];
 const open = (page: Page, path: string) => page.goto(new URL(`/app/${path}`, page.url()).href);
 const inDialog = (page: Page, label: string) => button(page.getByRole('dialog'), label);
 const mistakeBank = (page: Page, count: number) =>
@@ -27,7 +29,7 @@ async function practise(page: Page, pattern: string): Promise<void> {
   await expect(control(page, 'heading', 'Result')).toBeVisible();
 }
 
-async function signInFromWelcome(page: Page, server, email: string): Promise<void> {
+async function signInFromWelcome(page: Page, server: TestServer, email: string): Promise<void> {
   await button(page, 'Sign in').click();
   await enterCode(page, server, email);
   await control(page, 'tab', 'Practice').click();
