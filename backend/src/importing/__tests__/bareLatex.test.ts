@@ -19,6 +19,7 @@ it.each([
     tex`$\begin{bmatrix} 1 & 2 \\ 3 & 4 \end{bmatrix}$ is ___`,
   ],
   [tex`\left ( 1, \pi \right ) or \(x\) or $y$`, tex`$\left ( 1, \pi \right )$ or $x$ or $y$`],
+  [tex`\int \left | x \right | = ?`, tex`$\int \left | x \right | =$ ?`],
 ])('wraps %s', (bare, wrapped) => expect(wrapBareLatex(bare)).toBe(wrapped));
 
 it.each([tex`\frac{1}{2 of it`, tex`\left ( x`, tex`v_max = \pi`, tex`$\pi costs`])(

@@ -171,8 +171,8 @@ describe('xlsx', () => {
   });
 
   it('refuses a small file that declares a huge content, without unpacking it', async () => {
-    const file = Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(1000) }));
-    file.writeUInt32LE(2 ** 31, file.indexOf('PK\x01\x02') + 24);
+    const file = Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(200_000) }, { level: 0 }));
+    file.writeUInt32LE(200_000_000, file.indexOf('PK\x01\x02') + 24);
     expect(await refusalOf(file, 'q.xlsx')).toBe('too-large');
   });
 });

@@ -1,14 +1,14 @@
 import { PAPER_KINDS } from '@medha/core/bank/catalog';
 import { TRACKS } from '@medha/core/bank/exams';
 import { SLOT_STATES } from '@medha/core/bank/pack';
-import { IMPORT_LIMITS } from '@medha/core/importing/limits';
+import { EDITING_LIMITS } from '@medha/core/editing/wire';
 import { problemOf } from '@medha/core/importing/problems';
 import { DIFFICULTIES, QUESTION_STATUSES } from '@medha/core/questions/question';
 import { cleanText } from '@medha/core/text/normalise';
 import * as z from 'zod';
 
 import { figureIdOf } from '../../questions/figures';
-import type { Picture } from './found';
+import { usablePicture } from './picture';
 import type { Reading, ReadQuestion } from './reading';
 import { limitRows, Refusal } from './refusal';
 import { review } from './review';
@@ -64,7 +64,7 @@ const extras = z.object({
         ...{ published: z.boolean(), isStarter },
         slots: z
           .array(z.object({ number: whole, questionId: id.nullable(), state: z.enum(SLOT_STATES) }))
-          .max(IMPORT_LIMITS.paperQuestions),
+          .max(EDITING_LIMITS.paperSlots),
       }),
     )
     .default([]),
@@ -94,11 +94,6 @@ export type BankFile = z.input<typeof bankFile>;
 export type BankExtras = z.output<typeof extras>;
 export type ExportedState = z.output<typeof state>;
 
-function pictureOf(uri: string): Picture {
-  const mediaType = uri.slice('data:'.length, uri.indexOf(';'));
-  return { mediaType, bytes: Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64') };
-}
-
 /** Reads what `medha export` writes. Of a question, only its text and options are required. */
 export function readBankFile(json: string): Reading {
   const parsed = bankFile.safeParse(JSON.parse(json));
@@ -109,9 +104,9 @@ export function readBankFile(json: string): Reading {
   const { format, questions, figures, ...rest } = parsed.data;
   limitRows(questions.length, MAX_EXPORTED_QUESTIONS);
   const pictures = new Map(
-    Object.entries(figures).map(([name, uri]) => {
-      const picture = pictureOf(uri);
-      return [name, [figureIdOf(picture.bytes), picture] as const];
+    Object.entries(figures).flatMap(([name, uri]) => {
+      const picture = usablePicture(Buffer.from(uri.slice(uri.indexOf(',') + 1), 'base64'));
+      return picture ? [[name, [figureIdOf(picture.bytes), picture]] as const] : [];
     }),
   );
 

@@ -1,4 +1,3 @@
-import { IMPORT_LIMITS } from '@medha/core/importing/limits';
 import { textsOf, type Wording } from '@medha/core/questions/question';
 import { TEXT_LIMITS } from '@medha/core/questions/rules';
 import { hasBareLatex } from '@medha/core/text/markup';
@@ -9,8 +8,6 @@ import { fromHtml, isAboutHtml } from './cleaning/html';
 import { LOST_PICTURE, PICTURE_MARK } from './cleaning/pictures';
 import { withoutTags } from './cleaning/sources';
 import type { FoundQuestion, Picture, Words } from './found';
-
-const PICTURE_TYPES = ['image/png', 'image/jpeg'];
 
 const mapWording = (wording: Wording, change: (text: string) => string): Wording => ({
   text: change(wording.text),
@@ -40,11 +37,7 @@ export function tidy(found: FoundQuestion, pictures: (Picture | undefined)[]): T
   const stem = [found.passage?.trim(), found.text].filter(Boolean).join('\n');
   const text = stem.replace(PICTURE_MARK, (mark, index: string) => {
     const picture = pictures[Number(index)];
-    const isUsable =
-      picture &&
-      PICTURE_TYPES.includes(picture.mediaType) &&
-      picture.bytes.length <= IMPORT_LIMITS.pictureBytes;
-    if (figure || !isUsable) return mark;
+    if (figure || !picture) return mark;
     figure = picture;
     return '';
   });

@@ -12,8 +12,7 @@ export function unpack(bytes: Uint8Array): Unzipped {
   let count = 0;
   return unzipSync(bytes, {
     filter: ({ size, originalSize }) => {
-      // fflate reads a size of 2 GB or more as negative.
-      total += Math.max(Math.abs(size), Math.abs(originalSize));
+      total += Math.max(size, originalSize);
       limitBytes(total, IMPORT_LIMITS.unpackedBytes);
       if (++count > MAX_PARTS) throw new Refusal('too-large', `> ${MAX_PARTS} parts`);
       return true;

@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 
 import type { PaperSlot } from '@medha/core/bank/pack';
-import { IMPORT_LIMITS } from '@medha/core/importing/limits';
+import { EDITING_LIMITS } from '@medha/core/editing/wire';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import { savePaper, slotsOfPaper, toPaperHeading } from '../../bank/papers';
@@ -82,7 +82,7 @@ export async function linkPaper(tx: Db, importId: string, group: PaperGroup): Pr
   );
   const added = paper?.published
     ? []
-    : missing.slice(0, Math.max(0, IMPORT_LIMITS.paperQuestions - old.length));
+    : missing.slice(0, Math.max(0, EDITING_LIMITS.paperSlots - old.length));
 
   const [isFirstTime] = await tx
     .insert(importPapers)

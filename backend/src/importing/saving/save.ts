@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS } from '@medha/core/importing/limits';
+import { EDITING_LIMITS } from '@medha/core/editing/wire';
 import type { SavePlan } from '@medha/core/importing/schemas';
 import { eq } from 'drizzle-orm';
 
@@ -27,9 +27,9 @@ export async function beginSave(db: Db, id: string, plan: SavePlan): Promise<voi
       answerStyle: `Choose how the answers are written: ${styles.join(' or ')}`,
     });
   }
-  if (plan.paper && total > IMPORT_LIMITS.paperQuestions) {
+  if (plan.paper && total > EDITING_LIMITS.paperSlots) {
     throw Problem.invalid({
-      paper: `A paper holds at most ${IMPORT_LIMITS.paperQuestions} questions`,
+      paper: `A paper holds at most ${EDITING_LIMITS.paperSlots} questions`,
     });
   }
   if (!(await moveImport(db, id, ['preview'], { state: 'saving', done: 0, plan }))) {

@@ -3,8 +3,6 @@ export const MEGABYTE = 1024 * 1024;
 export const IMPORT_LIMITS = {
   fileBytes: 30 * MEGABYTE,
   rows: 50_000,
-  pictureBytes: MEGABYTE,
-  paperQuestions: 500,
   /** What an .xlsx or .docx may unpack to. */
   unpackedBytes: 120 * MEGABYTE,
   /** The text part of a .docx, which is held as a tree. */

@@ -14,8 +14,7 @@ export const ROW_PROBLEMS = {
   'bad-formula': 'A formula does not parse',
   'lost-equation': 'A Word equation could not be read; type it again between $ signs',
   'needs-figure': 'The question refers to a figure that it does not have',
-  'lost-picture':
-    'A picture could not be kept; a question has one PNG or JPEG, in its text, up to 1 MB',
+  'lost-picture': 'A picture could not be kept; a question has one, in its text, up to 1 MB',
   'date-cell': 'The spreadsheet turned a cell into a date',
   'extra-cells': 'The row has more cells than the header; a separator may lack its quotes',
   'unclear-split': 'This may be two questions run together',

@@ -5,18 +5,18 @@ const BARE_FUNCTION = new RegExp(
 );
 /** What is already marked as a formula, in our way or LaTeX's own. */
 const MARKED =
-  /\\\$|\$\$[^$]+\$\$|\$(?:\\[^]|[^$\\])+\$|\\ce\{(?:[^{}]|\{[^{}]*\})*\}|\\\\|\\\(((?:[^\\]|\\[^()])+)\\\)|\\\[((?:[^\\]|\\[^[\]])+)\\\]/g;
+  /\\\$|\$\$[^$]+\$\$|\$(?:\\[^]|[^$\\])+\$|\\ce\{(?:[^{}]|\{[^{}]*\})*\}|(?<kept>\\\\|\\(?:left|right) ?\\[[\]()])|\\\(((?:[^\\]|\\[^()])+)\\\)|\\\[((?:[^\\]|\\[^[\]])+)\\\]/g;
 const PIECE =
-  /\\(?:begin|end|left|right)(?![a-zA-Z])|\\[a-zA-Z]+|\\[^]|\s+|[ঀ-৥ৰ-৿\u200c\u200d।]+|\*\*|_{2,}|[^]/g;
-const OPENS = /^(?:\{|\\begin|\\left)$/;
-const CLOSES = /^(?:\}|\\end|\\right)$/;
+  /\\(?:begin|end|left|right)(?![a-zA-Z]) *|\\[a-zA-Z]+|\\[^]|\s+|[ঀ-৥ৰ-৿\u200c\u200d।]+|\*\*|_{2,}|[^]/g;
+const OPENS = /^(?:\{|\\begin|\\left) *$/;
+const CLOSES = /^(?:\}|\\end|\\right) *$/;
 const BREAKS = /^(?:[\sঀ-৥ৰ-৿\u200c\u200d।]|\*\*|__)/;
 
 const IS_LATEX =
   /\\[a-zA-Z]|[_^]\{|[\w)\]}]\^[\w(+-]|[a-zA-Z)\]]_(?:\d|[a-zA-Z](?![a-z]))|\b[a-zA-Z]_[a-z]/;
-const RELATION = String.raw`[-+=<>×÷−±≤≥≠→/*]|\\(?:times|div|cdot|pm|mp|to|leq?|geq?|neq?|equiv|approx|propto|sim|[a-zA-Z]*arrow|rightleftharpoons)`;
+const RELATION = String.raw`[-+=<>×÷−±≤≥≠→/*]|\\(?:times|div|cdot|pm|mp|to|leq?|geq?|neq?|equiv|approx|propto|sim|parallel|perp|[a-zA-Z]*arrow|rightleftharpoons)`;
 const ENDS_OPEN = new RegExp(
-  String.raw`(?:${RELATION}|[(^_[]|\\(?:[dt]?frac|sqrt|vec|hat|bar|d?dot|overline|text\w*|math\w+|angle|triangle|Delta)|\\?(?:${FUNCTIONS}))$`,
+  String.raw`(?:${RELATION}|[(^_[]|\\(?:[dt]?frac|sqrt|vec|hat|bar|d?dot|overline|text\w*|math\w+|angle|triangle|Delta|int|sum)|\\(?:int|sum|lim)_\S*|\\?(?:${FUNCTIONS}))$`,
 );
 const STARTS_OPEN = new RegExp(String.raw`^(?:(?:${RELATION})(?![a-zA-Z]{2})|[)\]^_{])`);
 const SMALL_WORD =
@@ -94,8 +94,8 @@ function rewrite(text: string, plain: (between: string) => string): string {
   let result = '';
   let taken = 0;
   for (const mark of text.matchAll(MARKED)) {
-    if (mark[0] === '\\\\') continue;
-    const inner = mark[1] ?? mark[2];
+    if (mark.groups!.kept) continue;
+    const inner = mark[2] ?? mark[3];
     result += plain(text.slice(taken, mark.index));
     result += withDegrees(inner ? `$${inner.trim()}$` : mark[0]);
     taken = mark.index + mark[0].length;

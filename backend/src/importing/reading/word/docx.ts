@@ -6,6 +6,7 @@ import { isBijoy } from '../cleaning/bijoy';
 import { pictureMark } from '../cleaning/pictures';
 import { raiseOrLower } from '../cleaning/scripts';
 import type { FoundList, Picture } from '../found';
+import { usablePicture } from '../picture';
 import { limitBytes, Refusal } from '../refusal';
 import { readTable } from '../tables/table';
 import { readNumberedText } from '../text/numberedText';
@@ -19,7 +20,6 @@ interface WordNode {
   value?: string;
   verticalAlignment?: string;
   isUnderline?: boolean;
-  contentType?: string;
   readAsBuffer?: () => Promise<Buffer>;
 }
 
@@ -71,14 +71,9 @@ function withUnderlines(runs: WordNode[], texts: string[]): string {
   return marked.join('');
 }
 
-async function pictureOf({
-  contentType = '',
-  readAsBuffer,
-}: WordNode): Promise<Picture | undefined> {
-  // mammoth refuses to read a picture that is only linked from outside the file.
-  const bytes = await readAsBuffer?.().catch(() => undefined);
-  return bytes && { mediaType: contentType, bytes };
-}
+// mammoth refuses to read a picture that is only linked from outside the file.
+const pictureOf = async ({ readAsBuffer }: WordNode): Promise<Picture | undefined> =>
+  usablePicture(await readAsBuffer?.().catch(() => undefined));
 
 /** Reads a Word file's tables that have a header, and the rest of it as numbered text. */
 export async function readDocx(
