@@ -42,7 +42,7 @@ export function SolvedQuestion({
           {status && <Badge {...VERDICT_EMBLEMS[status]} label={t(`question.${status}`)} />}
         </Row>
         <WordingButton question={question} />
-        <StarButton questionId={question.id} />
+        {question.correctIndex !== null && <StarButton questionId={question.id} />}
       </Row>
       <QuestionBody question={question} assets={assets} />
       <Options question={question} assets={assets} order={optionOrder} chosen={chosen} revealed />

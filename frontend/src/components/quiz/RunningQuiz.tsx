@@ -112,7 +112,8 @@ export function RunningQuiz({ session, controls, notice }: RunningQuizProps): Re
           filled={item.flagged}
           onPress={() => controls.toggleFlag(position)}
         />
-        <StarButton questionId={item.question.id} />
+        {/* A sealed question cannot be bookmarked until its tournament is released. */}
+        {!attempt.withheld && <StarButton questionId={item.question.id} />}
       </Row>
       <SwipeArea onSwipe={step}>
         <QuestionPage

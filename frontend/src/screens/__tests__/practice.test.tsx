@@ -97,6 +97,7 @@ test('a tournament shows no verdict, even for a question whose key is on the pho
   fireEvent.press(await screen.findByTestId('option-1'));
   expect(screen.getByTestId('option-1')).toBeChecked();
   expect(screen.queryByText(/Right answer|Explanation/)).toBeNull();
+  expect(screen.queryByLabelText('Bookmark')).toBeNull();
   await pass(100);
 });
 
