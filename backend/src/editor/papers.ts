@@ -14,10 +14,8 @@ import { papers, paperSlots, type PaperRow } from '../bank/tables';
 import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
 import { Problem } from '../http/problem';
-import { withArtwork } from '../questions/read';
 import { questions } from '../questions/tables';
 import { atRevision, editingBank } from './checks';
-import { listedColumns } from './listed';
 
 const idsIn = (slots: PaperSlot[]): string[] => slots.flatMap(({ questionId }) => questionId ?? []);
 
@@ -31,11 +29,7 @@ async function findPaper(db: Db, id: string): Promise<(PaperInput & Saved) | und
 export async function readPaper(db: Db, id: string): Promise<EditablePaper> {
   const paper = await findPaper(db, id);
   if (!paper) throw Problem.notFound('paper');
-  const held = await db
-    .select(listedColumns)
-    .from(questions)
-    .where(isAnyOf(questions.id, idsIn(paper.slots)));
-  return { ...paper, ...(await withArtwork(db, held)) };
+  return paper;
 }
 
 /** Unpublished ones first, since they are the work in hand. */

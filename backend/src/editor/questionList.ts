@@ -1,16 +1,38 @@
-import { NO_CHAPTER, type QuestionFilter, type QuestionPage } from '@medha/core/editing/wire';
+import type { QuestionBundle } from '@medha/core/bank/pack';
+import {
+  NO_CHAPTER,
+  type ListedQuestion,
+  type QuestionFilter,
+  type QuestionPage,
+} from '@medha/core/editing/wire';
 import { searchableText } from '@medha/core/text/normalise';
 import { and, desc, eq, inArray, isNull, like, sql, type SQL } from 'drizzle-orm';
 
 import { chapters, paperSlots } from '../bank/tables';
+import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
 import { withArtwork } from '../questions/read';
 import { questions } from '../questions/tables';
-import { listedColumns } from './listed';
 import { editable } from './questions';
 
 /** The last row's time of edit and id. */
 export const CURSOR = /^(\d{1,14})\.([\w-]{1,100})$/;
+
+const listedColumns = {
+  id: questions.id,
+  revision: questions.revision,
+  status: questions.status,
+  chapterId: questions.chapterId,
+  text: questions.text,
+};
+
+export async function lookUpQuestions(
+  db: Db,
+  ids: string[],
+): Promise<QuestionBundle<ListedQuestion>> {
+  const which = and(isAnyOf(questions.id, ids), editable);
+  return withArtwork(db, await db.select(listedColumns).from(questions).where(which));
+}
 
 function matching(db: Db, filter: QuestionFilter): SQL | undefined {
   const { status, subjectId, chapterId, paperId, search = '' } = filter;

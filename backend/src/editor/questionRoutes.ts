@@ -8,12 +8,12 @@ import { safeExtend } from 'zod/mini';
 
 import { idParams, idSchema, type Api } from '../http/api';
 import { Problem } from '../http/problem';
-import { saveFigure } from '../questions/figures';
+import { figureUris, saveFigure } from '../questions/figures';
 import { typesetAll } from '../questions/typesetting';
 import type { Services } from '../services';
 import { changeMany } from './bulk';
 import { figureTypeOf } from './figureFile';
-import { CURSOR, listQuestions } from './questionList';
+import { CURSOR, listQuestions, lookUpQuestions } from './questionList';
 import { createQuestion, deleteDraft, readQuestion, updateQuestion } from './questions';
 import { config, revisionQuery, STALE } from './routeParts';
 
@@ -38,6 +38,18 @@ export async function questionRoutes(api: Api, { db }: Services): Promise<void> 
       },
     },
     ({ query }) => listQuestions(db, query),
+  );
+
+  api.post(
+    '/editor/questions/lookup',
+    {
+      config,
+      schema: {
+        summary: 'The list rows of these questions.',
+        body: z.object({ ids: z.array(idSchema).max(questionsAtOnce) }),
+      },
+    },
+    ({ body }) => lookUpQuestions(db, body.ids),
   );
 
   api.get(
@@ -127,6 +139,16 @@ export async function questionRoutes(api: Api, { db }: Services): Promise<void> 
     async ({ body }): Promise<Preview> => {
       const { problems, ...typeset } = await typesetAll(db, body.formulas);
       return { ...typeset, problems: [...problems].map(([tex, cause]) => ({ tex, cause })) };
+    },
+  );
+
+  api.get(
+    '/editor/figures/:id',
+    { config, schema: { summary: 'A figure, as a data URI.', params: idParams } },
+    async ({ params }) => {
+      const [uri] = Object.values(await figureUris(db, [params.id]));
+      if (!uri) throw Problem.notFound('figure');
+      return { uri };
     },
   );
 

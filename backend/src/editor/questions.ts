@@ -9,7 +9,6 @@ import { toPaperHeading } from '../bank/papers';
 import { chapters, papers, paperSlots } from '../bank/tables';
 import type { Db } from '../db/database';
 import { Problem } from '../http/problem';
-import { figureUris } from '../questions/figures';
 import { saveQuestions } from '../questions/save';
 import { figures, questions, type QuestionRow } from '../questions/tables';
 import { atRevision, checkReference, editingBank, formulaErrors, refuseErrors } from './checks';
@@ -52,9 +51,8 @@ export async function readQuestion(db: Db, id: string): Promise<EditableQuestion
     .innerJoin(papers, eq(papers.id, paperSlots.paperId))
     .where(eq(paperSlots.questionId, id))
     .orderBy(papers.year, papers.id);
-  const [figure = null] = Object.values(await figureUris(db, figureId ? [figureId] : []));
   return {
-    ...{ id, revision, status, chapterId, correctIndex, difficulty, figureId, figure, problems },
+    ...{ id, revision, status, chapterId, correctIndex, difficulty, figureId, problems },
     ...wordsOf(row),
     credit: row.credit ?? '',
     papers: asking.map(({ paper, number }) => ({ ...toPaperHeading(paper), number })),

@@ -15,3 +15,6 @@ export const patchSetting = (tx: Transaction, name: string, patch: object): Prom
     name,
     patch,
   );
+
+export const removeSetting = (tx: Transaction, name: string): Promise<void> =>
+  tx.run('DELETE FROM settings WHERE name = ?', name);

@@ -89,4 +89,11 @@ const profile: Channel<object> = {
     api.patchProfile(Object.assign({}, ...items.map((item) => item.payload))),
 };
 
-export const CHANNELS: readonly Channel[] = [attempts, masteries, bookmarks, profile];
+const reports: Channel = {
+  kind: 'report',
+  batchSize: 1,
+  forGuests: true,
+  send: ({ api }, [item]) => api.post('/problem-reports', item!.payload),
+};
+
+export const CHANNELS: readonly Channel[] = [attempts, masteries, bookmarks, profile, reports];

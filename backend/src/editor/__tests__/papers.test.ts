@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { editorsServer, pastPaper, wholeQuestion } from './support';
+import { pastPaper, wholeQuestion } from '../../testing/editorRecords';
+import { editorsServer } from './support';
 
 const desk = editorsServer();
 const { call, addQuestion, change, pack } = desk;

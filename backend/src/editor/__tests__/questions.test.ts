@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { saveQuestions } from '../../questions/save';
-import { editorsServer, pastPaper, wholeQuestion } from './support';
+import { pastPaper, wholeQuestion } from '../../testing/editorRecords';
+import { editorsServer } from './support';
 
 const desk = editorsServer();
 const { call, addQuestion, change, pack } = desk;

@@ -8,6 +8,7 @@ import { useWording } from '@/hooks/useWording';
 import { useLocale } from '@/i18n';
 
 import type { QuestionProps } from './QuestionBody';
+import { ReportButton } from './ReportButton';
 import { RichText } from './RichText';
 
 const EXTRAS = [
@@ -16,7 +17,7 @@ const EXTRAS = [
 ] as const;
 
 /** Closes every solution, in the Player and in each review. Actions on the question itself go here. */
-function Colophon({ question: { credit } }: Pick<QuestionProps, 'question'>): ReactElement {
+function Colophon({ question: { id, credit } }: Pick<QuestionProps, 'question'>): ReactElement {
   const { t } = useLocale();
   return (
     <Row>
@@ -25,6 +26,7 @@ function Colophon({ question: { credit } }: Pick<QuestionProps, 'question'>): Re
           ? t('question.modelWritten')
           : credit && t('question.credit', { credit })}
       </Text>
+      <ReportButton questionId={id} />
     </Row>
   );
 }

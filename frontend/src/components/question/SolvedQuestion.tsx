@@ -7,6 +7,7 @@ import { useLocale } from '@/i18n';
 import { Options } from './Options';
 import { QuestionBody, type QuestionProps } from './QuestionBody';
 import { StarButton, WordingButton } from './QuestionTools';
+import { ReportButton } from './ReportButton';
 import { Solution } from './Solution';
 import { VERDICT_EMBLEMS } from './verdicts';
 
@@ -47,7 +48,11 @@ export function SolvedQuestion({
       <QuestionBody question={question} assets={assets} />
       <Options question={question} assets={assets} order={optionOrder} chosen={chosen} revealed />
       {children}
-      {question.correctIndex !== null && <Solution question={question} assets={assets} />}
+      {question.correctIndex === null ? (
+        <ReportButton questionId={question.id} />
+      ) : (
+        <Solution question={question} assets={assets} />
+      )}
     </Card>
   );
 }

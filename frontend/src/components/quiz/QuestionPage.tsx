@@ -6,6 +6,7 @@ import { AccessibilityInfo, ScrollView, StyleSheet, type LayoutChangeEvent } fro
 import { MasteryOffer } from '@/components/mistakes/MasteryOffer';
 import { Options } from '@/components/question/Options';
 import { QuestionBody } from '@/components/question/QuestionBody';
+import { ReportButton } from '@/components/question/ReportButton';
 import { Solution } from '@/components/question/Solution';
 import { VERDICT_EMBLEMS } from '@/components/question/verdicts';
 import { Button, Card, IconDisc, Row, Text } from '@/components/ui';
@@ -108,15 +109,18 @@ export function QuestionPage({
           <Solution question={question} assets={assets} />
         </Card>
       ) : (
-        chosen !== null && (
-          <Button
-            compact
-            variant="plain"
-            icon={Eraser}
-            label={t('quiz.clear')}
-            onPress={() => onChoose(null)}
-          />
-        )
+        <Row wrap justify="space-between">
+          <ReportButton questionId={question.id} />
+          {chosen !== null && (
+            <Button
+              compact
+              variant="plain"
+              icon={Eraser}
+              label={t('quiz.clear')}
+              onPress={() => onChoose(null)}
+            />
+          )}
+        </Row>
       )}
     </ScrollView>
   );

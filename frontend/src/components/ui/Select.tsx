@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useLocale } from '@/i18n';
 
-import type { ChoiceProps } from './Choices';
+import type { Choice, ChoiceProps } from './Choices';
 import { Field, SearchField, useFieldStyles, type FieldProps } from './Fields';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -16,13 +16,18 @@ import { Touchable } from './Touchable';
 
 const SEARCH_FROM = 12;
 
-type SelectSheetProps<T> = ChoiceProps<T> & Pick<SheetProps, 'title' | 'visible' | 'onClose'>;
+type SelectSheetProps<T> = ChoiceProps<T> &
+  Pick<SheetProps, 'title' | 'visible' | 'onClose'> & {
+    /** Opens with the cursor in its search, for those who work by keyboard. */
+    searchFirst?: boolean;
+  };
 
 /** One of many, in a sheet; a long list can be searched. */
 export function SelectSheet<T>({
   options,
   value,
   onChange,
+  searchFirst,
   ...sheet
 }: SelectSheetProps<T>): ReactElement {
   const { t } = useLocale();
@@ -35,6 +40,10 @@ export function SelectSheet<T>({
     setSearch('');
     sheet.onClose();
   };
+  const choose = (option: Choice<T>): void => {
+    onChange(option.value);
+    close();
+  };
   return (
     <Sheet {...sheet} onClose={close} scroll={false}>
       <List
@@ -43,7 +52,14 @@ export function SelectSheet<T>({
         initialNumToRender={16}
         keyExtractor={(option) => String(option.value)}
         header={
-          options.length >= SEARCH_FROM && <SearchField value={search} onChangeText={setSearch} />
+          (searchFirst || options.length >= SEARCH_FROM) && (
+            <SearchField
+              value={search}
+              onChangeText={setSearch}
+              autoFocus={searchFirst}
+              onSubmitEditing={() => searchFirst && shown[0] && choose(shown[0])}
+            />
+          )
         }
         empty={<Text color="muted">{t('common.noMatch')}</Text>}
         renderItem={({ item }) => (
@@ -51,10 +67,7 @@ export function SelectSheet<T>({
             role="radio"
             title={item.label}
             value={item.value === value}
-            onChange={() => {
-              onChange(item.value);
-              close();
-            }}
+            onChange={() => choose(item)}
           />
         )}
       />

@@ -7,8 +7,12 @@ import { EDITING_LIMITS } from './wire';
 
 const PRINTED_NUMBER = 'Give a number from 1 to 999';
 
+export const printedNumberSchema = z
+  .int(PRINTED_NUMBER)
+  .check(z.gte(1, PRINTED_NUMBER), z.lte(999, PRINTED_NUMBER));
+
 const slotSchema = z.object({
-  number: z.int(PRINTED_NUMBER).check(z.gte(1, PRINTED_NUMBER), z.lte(999, PRINTED_NUMBER)),
+  number: printedNumberSchema,
   questionId: z.nullable(idField),
   state: z._default(z.enum(SLOT_STATES), 'scored'),
 });

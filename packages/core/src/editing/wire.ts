@@ -2,6 +2,7 @@ import type { PaperHeading } from '../bank/catalog';
 import type { PaperSlot, QuestionBundle } from '../bank/pack';
 import type { QuestionStatus } from '../questions/question';
 import type { Typeset } from '../text/formula';
+import type { Tournament } from '../tournaments/wire';
 import type { QuestionFields } from './questionForm';
 import type { ChapterForm, SubjectForm, TipForm } from './syllabusForms';
 
@@ -29,8 +30,6 @@ export interface EditableQuestion extends Omit<QuestionFields, 'paperId'>, Saved
   /** What an import found wrong with a draft. */
   problems: string[];
   papers: (PaperHeading & { number: number })[];
-  /** A data URI. */
-  figure: string | null;
 }
 
 export interface ListedQuestion extends Saved {
@@ -49,6 +48,8 @@ export interface QuestionFilter {
   paperId?: string;
   /** Every word must occur in the text or the options. */
   search?: string;
+  /** Leaves out what an unreleased tournament other than this one holds. */
+  freeFor?: string;
 }
 
 /** `GET /editor/questions`, last edited first. */
@@ -84,7 +85,7 @@ export interface ListedPaper extends PaperHeading {
 }
 
 /** `GET /editor/papers/:id`. */
-export interface EditablePaper extends PaperHeading, Saved, QuestionBundle<ListedQuestion> {
+export interface EditablePaper extends PaperHeading, Saved {
   published: boolean;
   slots: PaperSlot[];
 }
@@ -97,6 +98,19 @@ export type EditableTip = TipForm & Saved;
 export interface Syllabus {
   subjects: EditableSubject[];
   chapters: EditableChapter[];
+}
+
+/** `GET /editor/tournaments/:id`. */
+export interface EditableTournament extends QuestionBundle {
+  tournament: Tournament & Saved;
+}
+
+/** `GET /editor/tournaments/unfilled`: one that could not schedule itself. */
+export interface UnfilledTournament extends Pick<
+  Tournament,
+  'id' | 'title' | 'titleEn' | 'startAt'
+> {
+  missing: Tournament['split'];
 }
 
 /** `GET /editor/summary`: what waits for an editor. */

@@ -1,0 +1,1 @@
+export { EditorLayout as default } from '@/screens/editor/EditorLayout';

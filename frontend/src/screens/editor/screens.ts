@@ -1,0 +1,14 @@
+export { HubScreen } from './HubScreen';
+export { PaperFormScreen } from './papers/PaperFormScreen';
+export { PapersScreen } from './papers/PapersScreen';
+export { QueueScreen } from './papers/QueueScreen';
+export { QuestionFormScreen } from './questions/QuestionFormScreen';
+export { QuestionsScreen } from './questions/QuestionsScreen';
+export { ReportsScreen } from './ReportsScreen';
+export { ChapterFormScreen, SubjectFormScreen } from './syllabus/SyllabusForms';
+export { SyllabusScreen } from './syllabus/SyllabusScreen';
+export { TipFormScreen } from './syllabus/TipFormScreen';
+export { TipsScreen } from './syllabus/TipsScreen';
+export { TournamentFormScreen } from './tournaments/TournamentFormScreen';
+export { TournamentScreen } from './tournaments/TournamentScreen';
+export { TournamentsScreen } from './tournaments/TournamentsScreen';
