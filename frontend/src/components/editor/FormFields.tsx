@@ -1,7 +1,13 @@
 import { BAD_FORMULA } from '@medha/core/editing/wire';
 import { splitMarkup } from '@medha/core/text/markup';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { get, useController, useFormState, useWatch } from 'react-hook-form';
+import {
+  get,
+  type FieldError as Fault,
+  useController,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
 
 import { RichText } from '@/components/question/RichText';
 import {
@@ -21,7 +27,7 @@ import { radius, space, themedStyles } from '@/theme';
 
 export function useFieldError(name: string): string | undefined {
   const { message } = useLocale();
-  const error = get(useFormState({ name }).errors, name);
+  const error = get(useFormState({ name }).errors, name) as Fault | undefined;
   const english: string | undefined = error?.message ?? error?.root?.message;
   return english?.replace(BAD_FORMULA, message(BAD_FORMULA));
 }

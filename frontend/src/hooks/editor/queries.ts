@@ -11,6 +11,7 @@ import {
 import { useIsFocused } from 'expo-router';
 
 import { editorApi } from '@/api/editor';
+import type { AppFailure } from '@/lib/failure';
 
 import { queryClient } from '../queryClient';
 import { useFailureToast } from '../useFailureToast';
@@ -61,7 +62,7 @@ export const typesetOf = (pages: Typeset[] = []): Typeset => ({
 export function useEditorAction<Input = void, Output = unknown>(
   act: (input: Input) => Promise<Output>,
 ): Action<Input, Output> {
-  return useMutation({
+  return useMutation<Output, AppFailure, Input>({
     mutationFn: act,
     onError: useFailureToast(),
     onSettled: () => void refreshEditor(),

@@ -1,0 +1,35 @@
+import { signIn } from './support/account';
+import { button, control, offlineReady, shoot, text } from './support/app';
+import { field, openEditor } from './support/editor';
+import { expect, test } from './support/fixtures';
+import { openQuestionId, startPractice } from './support/quiz';
+
+test("a guest's report waits offline, and reaches the editors' list", async ({
+  app,
+  server,
+  context,
+}) => {
+  const editor = await server.signUp({ isEditor: true, language: 'en' });
+  const reported = async () => (await editor.call('GET', '/editor/reports')).body.questions;
+  await startPractice(app);
+  const id = await openQuestionId(app);
+  await offlineReady(app);
+  await context.setOffline(true);
+  await button(app, 'Report a problem').click();
+  await control(app, 'radio', 'The answer is wrong').click();
+  await field(app, 'Details').fill('উত্তর খ হবে');
+  await shoot(app, 'report-sheet');
+  await button(app, 'Send').click();
+  await expect(text(app, /It goes to the editors/)).toBeVisible();
+  expect(await reported()).toEqual([]);
+  await context.setOffline(false);
+  await expect.poll(reported).toMatchObject([{ id, notes: ['উত্তর খ হবে'] }]);
+
+  await signIn(app, server, editor);
+  await openEditor(app, server, 'reports');
+  await expect(app.getByTestId('report')).toContainText('উত্তর খ হবে');
+  await shoot(app, 'editor-reports');
+  await button(app, 'Resolve').click();
+  await expect(app.getByTestId('report')).toHaveCount(0);
+  expect(await reported()).toEqual([]);
+});
