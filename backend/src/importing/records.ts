@@ -1,19 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { ImportState } from '@medha/core/importing/preview';
 import { and, eq, gte, inArray, lt, type SQL } from 'drizzle-orm';
 
 import { lockBank } from '../bank/expiry';
+import { letRequestsIn } from '../db/bulk';
 import type { Db } from '../db/database';
 import { Problem } from '../http/problem';
 import { type ImportRecord, importRows, imports } from './tables';
 
 /** The embedded database holds up every request while it works, so no step is larger than this. */
 export const BATCH_ROWS = 50;
-
-/** A request takes several turns of the event loop; a mere `setImmediate` would give it only one. */
-export const letRequestsIn = (): Promise<void> => sleep(2);
 
 export async function createImport(
   db: Db,

@@ -1,8 +1,9 @@
 import type { QuestionBundle } from '@medha/core/bank/pack';
 import { formulasOf, type Question, type Wording } from '@medha/core/questions/question';
-import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, or, type SQL } from 'drizzle-orm';
 
 import { papers, paperSlots } from '../bank/tables';
+import { letRequestsIn, ROWS_PER_READ } from '../db/bulk';
 import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
 import { figureUris } from './figures';
@@ -73,13 +74,20 @@ export async function withArtwork<Item extends Drawable>(
 
 /** The questions that match, ready for a phone. `which` must include a visibility rule. */
 export async function bundleWhere(db: Db, which: SQL | undefined): Promise<QuestionBundle> {
-  const rows = await db.select().from(questions).where(which).orderBy(questions.id);
-  const asking = await pastPapersAsking(
-    db,
-    rows.map(({ id }) => id),
-  );
-  return withArtwork(
-    db,
-    rows.map((row) => toQuestion(row, asking.get(row.id))),
-  );
+  const items: Question[] = [];
+  for (;;) {
+    const rows = await db
+      .select()
+      .from(questions)
+      .where(and(which, gt(questions.id, items.at(-1)?.id ?? '')))
+      .orderBy(questions.id)
+      .limit(ROWS_PER_READ);
+    const asking = await pastPapersAsking(
+      db,
+      rows.map(({ id }) => id),
+    );
+    items.push(...rows.map((row) => toQuestion(row, asking.get(row.id))));
+    if (rows.length < ROWS_PER_READ) return withArtwork(db, items);
+    await letRequestsIn();
+  }
 }

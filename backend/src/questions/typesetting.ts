@@ -3,7 +3,7 @@ import { setImmediate as yieldToRequests } from 'node:timers/promises';
 
 import { glyphIdsOf, type Formula, type Typeset } from '@medha/core/text/formula';
 
-import { inChunks } from '../db/bulk';
+import { inChunks, letRequestsIn, ROWS_PER_READ } from '../db/bulk';
 import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
 import { formulas, glyphs } from './tables';
@@ -66,16 +66,15 @@ export async function typesetAll(
   const problems = new Map<string, string>();
   if (wanted.length === 0) return { formulas: {}, glyphs: {}, problems };
 
-  const stored = await db
-    .select()
-    .from(formulas)
-    .where(
-      isAnyOf(
-        formulas.texHash,
-        wanted.map(([, texHash]) => texHash),
-      ),
-    );
-  const known = new Map(stored.map(({ texHash, formula }) => [texHash, formula]));
+  const known = new Map<string, Formula>();
+  for (const chunk of inChunks(
+    wanted.map(([, texHash]) => texHash),
+    ROWS_PER_READ,
+  )) {
+    const stored = await db.select().from(formulas).where(isAnyOf(formulas.texHash, chunk));
+    for (const { texHash, formula } of stored) known.set(texHash, formula);
+    if (wanted.length > ROWS_PER_READ) await letRequestsIn();
+  }
   const missing = wanted.filter(([, texHash]) => !known.has(texHash)).map(([tex]) => tex);
   for (const chunk of inChunks(storedOnly ? [] : missing, FORMULAS_PER_WRITE)) {
     await typesetAndStore(db, chunk, known, problems);

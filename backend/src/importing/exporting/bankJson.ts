@@ -2,11 +2,11 @@ import { isNull, ne, or } from 'drizzle-orm';
 
 import { slotsOfPaper, toPaperHeading } from '../../bank/papers';
 import { chapters, papers, subjects, tips } from '../../bank/tables';
+import { letRequestsIn } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { figureUris } from '../../questions/figures';
 import { type QuestionRow, questions } from '../../questions/tables';
 import { BANK_FORMAT, type BankFile } from '../reading/bankFile';
-import { letRequestsIn } from '../records';
 import { questionPages } from './pages';
 
 type Editable = { revision: number; starterHash: string | null };

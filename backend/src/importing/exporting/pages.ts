@@ -1,8 +1,9 @@
 import { and, gt, isNull, type SQL } from 'drizzle-orm';
 
+import { letRequestsIn } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { type QuestionRow, questions } from '../../questions/tables';
-import { BATCH_ROWS, letRequestsIn } from '../records';
+import { BATCH_ROWS } from '../records';
 
 /** The bank's questions that match, a few at a time. Candidates' generated ones are never among them. */
 export async function* questionPages(db: Db, which?: SQL): AsyncGenerator<QuestionRow[]> {

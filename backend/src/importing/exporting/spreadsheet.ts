@@ -2,8 +2,8 @@ import { Readable } from 'node:stream';
 
 import { stringify } from 'csv-stringify/sync';
 
-import { inChunks } from '../../db/bulk';
-import { BATCH_ROWS, letRequestsIn } from '../records';
+import { inChunks, letRequestsIn } from '../../db/bulk';
+import { BATCH_ROWS } from '../records';
 
 export const SHEET_TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',

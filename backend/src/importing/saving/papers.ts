@@ -6,8 +6,9 @@ import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import { savePaper, slotsOfPaper, toPaperHeading } from '../../bank/papers';
 import { type PaperRow, papers } from '../../bank/tables';
+import { letRequestsIn } from '../../db/bulk';
 import type { Db } from '../../db/database';
-import { BATCH_ROWS, letRequestsIn, rowsFrom } from '../records';
+import { BATCH_ROWS, rowsFrom } from '../records';
 import { importPapers, type ImportRecord, importRows } from '../tables';
 import type { PaperGroup, PlacedRow } from './grouping';
 

@@ -1,8 +1,9 @@
+import { letRequestsIn } from '../../db/bulk';
 import type { Db } from '../../db/database';
 import { saveFigure } from '../../questions/figures';
 import { storeTypeset } from '../../questions/typesetting';
 import { Refusal } from '../reading/refusal';
-import { dropRows, letRequestsIn, moveImport } from '../records';
+import { dropRows, moveImport } from '../records';
 import { importExtras, importRows } from '../tables';
 import { chapterFinder } from './chapterNames';
 import { type Match, matchRows } from './match';

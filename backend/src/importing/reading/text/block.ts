@@ -26,6 +26,8 @@ export function readBlock(lines: Line[]): { question: FoundQuestion; leftover: L
 
   for (const line of lines.slice(1)) {
     const labelled = labelledLine(line.text);
+    // A second key or explanation belongs to a question whose number was not recognised.
+    isRunTogether ||= labelled !== undefined && fields[labelled.label] !== undefined;
     if (labelled && fields[labelled.label] === undefined) {
       open = labelled.label;
       const isBracketed = /^[[(]/.test(line.text);
@@ -34,8 +36,6 @@ export function readBlock(lines: Line[]): { question: FoundQuestion; leftover: L
     else if (SPANS_LINES.includes(open) || !fields[open]) {
       fields[open] += `${fields[open] ? '\n' : ''}${line.text}`;
     } else leftover.push(line);
-    isRunTogether ||=
-      labelled?.label === 'answer' && fields.answer !== labelled.rest && !/^[[(]/.test(line.text);
   }
 
   const text = body.join('\n');
