@@ -5,6 +5,7 @@ export { common } from './common';
 export { editor } from './editor';
 export { editorField } from './editorField';
 export { failure } from './failure';
+export { importing } from './importing';
 export { mistakes } from './mistakes';
 export { onboarding } from './onboarding';
 export { practice } from './practice';

@@ -1,4 +1,4 @@
-export const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1_000_000;
 
 export const IMPORT_LIMITS = {
   fileBytes: 30 * MEGABYTE,
