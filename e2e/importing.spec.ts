@@ -47,8 +47,16 @@ test.describe('in Bangla', () => {
     await text(app, 'ষোলো').scrollIntoViewIfNeeded();
     await expect(text(app, 'ব্যাখ্যা নেই')).toBeVisible();
     await shoot(app, 'import-row');
+    await control(app, 'radio', t('importing.one')).click();
     await button(app, t('importing.save')).click();
-    await expect(button(app, t('importing.allDrafts'))).toBeVisible();
+    await button(app, new RegExp(`^${t('editor.exam')}:`)).click();
+    await control(app, 'radio', 'এমবিবিএস').click();
+    await control(app, 'textbox', t('editorField.year')).fill('২০১৫');
+    await shoot(app, 'import-paper');
+    await button(app, t('common.done')).click();
+    await button(app, t('importing.save')).click();
+    await expect(text(app, t('importing.complete', { count: 1 }))).toBeVisible();
+    await expect(text(app, 'এমবিবিএস ২০১৫-১৬')).toBeVisible();
 
     await button(app, t('common.back')).click();
     const download = app.waitForEvent('download');

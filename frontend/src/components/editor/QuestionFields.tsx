@@ -9,6 +9,7 @@ import { Button, Card, Column, Notice } from '@/components/ui';
 import { useFigureUri } from '@/hooks/editor/queries';
 import { usePreview } from '@/hooks/editor/usePreview';
 import { useLocale } from '@/i18n';
+import { importProblem } from '@/i18n/importProblems';
 
 import { FieldError, FormChips, FormMarkup } from './FormFields';
 import { KeyedQuestion } from './KeyedQuestion';
@@ -148,9 +149,9 @@ export function QuestionPreview(): ReactElement {
 }
 
 export function ImportProblems({ codes }: { codes: string[] }): ReactNode {
-  const { message } = useLocale();
+  const locale = useLocale();
   const known = codes.filter((code) => code in ROW_PROBLEMS) as RowProblemCode[];
-  const lines = known.map((code) => message(ROW_PROBLEMS[code]));
+  const lines = known.map((code) => importProblem({ code }, locale));
   return (
     known.length > 0 && <Notice tone="warning" icon={TriangleAlert} message={lines.join('\n')} />
   );

@@ -1,4 +1,6 @@
 export { HubScreen } from './HubScreen';
+export { ImportJobScreen } from './import/ImportJobScreen';
+export { ImportScreen } from './import/ImportScreen';
 export { PaperFormScreen } from './papers/PaperFormScreen';
 export { PapersScreen } from './papers/PapersScreen';
 export { QueueScreen } from './papers/QueueScreen';

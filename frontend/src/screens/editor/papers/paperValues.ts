@@ -15,13 +15,13 @@ export interface PaperValues
   slots: PaperSlot[];
 }
 
-export const paperValues = (paper?: EditablePaper): PaperValues => ({
+export const paperValues = (paper?: Partial<EditablePaper>): PaperValues => ({
   kind: paper?.kind ?? 'past',
   track: paper?.track ?? null,
   institution: paper?.institution ?? '',
   unit: paper?.unit ?? '',
   year: String(paper?.year ?? ''),
-  ...markingAsTyped(paper ?? { durationMin: 60, ...EXAM_MARKING }),
+  ...markingAsTyped({ durationMin: 60, ...EXAM_MARKING, ...paper }),
   followsExam: paper?.followsExam ?? true,
   published: paper?.published ?? false,
   slots: paper?.slots ?? [],
