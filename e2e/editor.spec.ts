@@ -4,6 +4,9 @@ import { pastPaper, wholeQuestion } from '../backend/src/testing/editorRecords';
 import { accessProblems, button, control, shoot, text } from './support/app';
 import { expect, field, openEditor, test } from './support/editor';
 
+// The queue takes the cursor only where there is a real keyboard.
+test.use({ hasTouch: false, isMobile: false });
+
 async function choose(page: Page, select: RegExp, option: RegExp) {
   await button(page, select).click();
   await control(page.getByRole('dialog'), 'radio', option).click();

@@ -1,5 +1,5 @@
 import { signIn } from './support/account';
-import { button, control, offlineReady, shoot, text } from './support/app';
+import { button, control, firstLaunch, offlineReady, shoot, text } from './support/app';
 import { field, openEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { openQuestionId, startPractice } from './support/quiz';
@@ -8,6 +8,7 @@ test("a guest's report waits offline, and reaches the editors' list", async ({
   app,
   server,
   context,
+  browser,
 }) => {
   const editor = await server.signUp({ isEditor: true, language: 'en' });
   const reported = async () => (await editor.call('GET', '/editor/reports')).body.questions;
@@ -25,11 +26,14 @@ test("a guest's report waits offline, and reaches the editors' list", async ({
   await context.setOffline(false);
   await expect.poll(reported).toMatchObject([{ id, notes: ['উত্তর খ হবে'] }]);
 
-  await signIn(app, server, editor);
-  await openEditor(app, server, 'reports');
-  await expect(app.getByTestId('report')).toContainText('উত্তর খ হবে');
-  await shoot(app, 'editor-reports');
-  await button(app, 'Resolve').click();
-  await expect(app.getByTestId('report')).toHaveCount(0);
+  const desk = await browser.newPage();
+  await firstLaunch(desk, server.url);
+  await signIn(desk, server, editor);
+  await openEditor(desk, server, 'reports');
+  await expect(desk.getByTestId('report')).toContainText('উত্তর খ হবে');
+  await shoot(desk, 'editor-reports');
+  await button(desk, 'Resolve').click();
+  await expect(desk.getByTestId('report')).toHaveCount(0);
+  await desk.close();
   expect(await reported()).toEqual([]);
 });

@@ -17,7 +17,10 @@ async function upload(body: Buffer | string, type = 'image/png') {
     body: new Uint8Array(Buffer.from(body)),
     headers: { authorization: `Bearer ${desk.editor.token}`, 'content-type': type },
   });
-  return { status: response.status, ...((await response.json()) as any) };
+  return {
+    status: response.status,
+    ...((await response.json()) as { id: string; mediaType: string }),
+  };
 }
 
 it('goes by the bytes, and sends the figure with its pack', async () => {

@@ -23,7 +23,7 @@ it('publishes a paper once its drafts are done, with its printed numbers', async
   const first = await addQuestion({ paperId: id });
   const second = await addQuestion({ paperId: id, status: 'draft' });
   const [listed] = (await call('GET', '/editor/papers')).body.papers.filter(
-    (paper: any) => paper.id === id,
+    (paper: { id: string }) => paper.id === id,
   );
   expect(listed).toMatchObject({ slotCount: 2, draftCount: 1, published: false });
   expect((await change(path, { published: true })).body.errors.slots).toMatch(/drafts/);

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { saveQuestions } from '../../questions/save';
+import { saveQuestions, type QuestionInput } from '../../questions/save';
 import { pastPaper, wholeQuestion } from '../../testing/editorRecords';
 import { editorsServer } from './support';
 
@@ -9,7 +9,9 @@ const { call, addQuestion, change, pack } = desk;
 const errorsOf = async (changes: object) =>
   (await call('POST', '/editor/questions', wholeQuestion(changes))).body.errors;
 const listed = async (query: string) =>
-  (await call('GET', `/editor/questions?${query}`)).body.questions.map(({ id }: any) => id);
+  (await call('GET', `/editor/questions?${query}`)).body.questions.map(
+    ({ id }: { id: string }) => id,
+  );
 
 describe('adding a question', () => {
   it('check 12: a question without an explanation is refused with a field error', async () => {
@@ -62,7 +64,7 @@ describe('adding a question', () => {
       correctIndex: null,
       explanation: '',
     });
-    const ids = (await pack('chapter-phy1-03')).questions.map(({ id }: any) => id);
+    const ids = (await pack('chapter-phy1-03')).questions.map(({ id }: { id: string }) => id);
     expect(ids.filter((id: string) => !id.startsWith(chapterId))).toEqual([shown.id]);
   });
 
@@ -135,7 +137,7 @@ describe('the list', () => {
       ;
       page = (await call('GET', `/editor/questions?limit=7&after=${page.next}`)).body
     ) {
-      seen.push(...page.questions.map(({ id }: any) => id));
+      seen.push(...page.questions.map(({ id }: { id: string }) => id));
       if (!page.next) break;
     }
     expect(seen).toEqual(await listed('limit=500'));
@@ -144,7 +146,7 @@ describe('the list', () => {
 
   it("keeps a candidate's generated questions from editors", async () => {
     const { id: ownerId } = await desk.server.signUp();
-    const own = { ...wholeQuestion({ text: 'private' }), id: 'own', ownerId } as any;
+    const own = { ...wholeQuestion({ text: 'private' }), id: 'own', ownerId } as QuestionInput;
     await desk.server.db.transaction((tx) => saveQuestions(tx, [own]));
     expect(await listed('search=private')).toEqual([]);
     expect((await call('GET', '/editor/questions/own')).status).toBe(404);
@@ -165,7 +167,11 @@ it('changes many at once, and says which were left', async () => {
   const undrawable = await addQuestion({ ...draft, explanation: '$\\frac{1$' });
   const stale = await addQuestion(draft);
   await change(`/editor/questions/${stale.id}`, { explanation: 'newer' });
-  const doubted = { ...wholeQuestion(draft), id: 'doubted', problems: ['needs-figure'] } as any;
+  const doubted = {
+    ...wholeQuestion(draft),
+    id: 'doubted',
+    problems: ['needs-figure'],
+  } as QuestionInput;
   await desk.server.db.transaction((tx) => saveQuestions(tx, [doubted]));
   const left = [unexplained, undrawable, stale, { id: 'doubted', revision: 1 }];
 
@@ -175,7 +181,9 @@ it('changes many at once, and says which were left', async () => {
     status: 'published',
   });
   expect(body.changed).toBe(1);
-  expect(body.refused.map(({ id }: any) => id)).toEqual(left.map(({ id }) => id));
-  expect((await pack('chapter-bio1-01')).questions.map(({ id }: any) => id)).toContain(whole.id);
+  expect(body.refused.map(({ id }: { id: string }) => id)).toEqual(left.map(({ id }) => id));
+  expect((await pack('chapter-bio1-01')).questions.map(({ id }: { id: string }) => id)).toContain(
+    whole.id,
+  );
   expect(await listed('chapterId=none')).toContain(unexplained.id);
 });

@@ -16,7 +16,7 @@ it('adds a subject and a chapter, which candidates then get', async () => {
   const { id } = (await call('POST', '/editor/chapters', chapter)).body;
   expect((await call('POST', '/editor/chapters', chapter)).body.errors).toHaveProperty('name');
   await desk.addQuestion({ chapterId: id });
-  expect((await catalog()).subjects.map(({ id }: any) => id)).toEqual([
+  expect((await catalog()).subjects.map(({ id }: { id: string }) => id)).toEqual([
     'physics',
     'ict',
     'biology',

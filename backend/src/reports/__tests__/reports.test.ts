@@ -39,7 +39,7 @@ it('answers alike for a sealed, a draft and an unknown question', async () => {
   for (const id of [sealed.id, draft.id, 'unknown']) {
     expect(await send(report(id))).toMatchObject({ status: 202, body: {} });
   }
-  const ids = (await reported('open')).map(({ id }: any) => id);
+  const ids = (await reported('open')).map(({ id }: { id: string }) => id);
   expect(ids).toContain(sealed.id);
   expect(ids).not.toContain(draft.id);
 });

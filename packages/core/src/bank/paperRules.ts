@@ -1,17 +1,13 @@
 import * as z from 'zod/mini';
 
 import { requiredText, TEXT_LIMITS } from '../questions/rules';
+import { markingFields } from '../quiz/markingSchema';
 import { PAPER_KINDS } from './catalog';
 import { TRACKS } from './exams';
 
 export const EARLIEST_PAPER_YEAR = 1990;
 
 const YEAR = 'Give a year from 1990 to this year';
-const MINUTES = 'Give 1 to 600 minutes';
-const MARK = 'Give a mark up to 100, with at most two decimals';
-
-const mark = (least: number): z.ZodMiniNumber<number> =>
-  z.number(MARK).check(z.gte(least, MARK), z.lte(100, MARK), z.multipleOf(0.01, MARK));
 
 /** What an editor says about a paper, apart from its questions. */
 export const paperDetailsSchema = z
@@ -21,9 +17,7 @@ export const paperDetailsSchema = z
     institution: requiredText(TEXT_LIMITS.name),
     unit: z._default(z.nullable(requiredText(TEXT_LIMITS.name)), null),
     year: z._default(z.nullable(z.int(YEAR)), null),
-    durationMin: z.int(MINUTES).check(z.gte(1, MINUTES), z.lte(600, MINUTES)),
-    markPerQ: z._default(mark(0.01), 1),
-    negativeMark: z._default(mark(0), 0.25),
+    ...markingFields,
   })
   .check(
     z.refine(

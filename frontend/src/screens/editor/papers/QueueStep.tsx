@@ -3,7 +3,7 @@ import type { EditableQuestion } from '@medha/core/editing/wire';
 import { textsOf } from '@medha/core/questions/question';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
 import { editorApi } from '@/api/editor';
@@ -45,11 +45,14 @@ function StepFields({
   lastChapterId,
 }: Pick<QueueStepProps, 'question' | 'lastChapterId'>): ReactElement {
   const { t } = useLocale();
-  const { setValue } = useFormContext<QuestionValues>();
+  const { setValue, setFocus } = useFormContext<QuestionValues>();
   const { errors, isSubmitted } = useFormState();
   const chapterId: string | null = useWatch({ name: 'chapterId' });
   const chapters = useChapterChoices();
   const [searching, setSearching] = useState(false);
+  useEffect(() => {
+    if (hasKeyboard && !searching) setFocus('explanation');
+  }, [searching, setFocus]);
   const options = { shouldValidate: isSubmitted };
   const setChapter = (id: string | null): unknown => id && setValue('chapterId', id, options);
   useShortcuts({
