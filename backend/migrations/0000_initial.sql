@@ -253,6 +253,74 @@ CREATE TABLE "held_questions" (
 	CONSTRAINT "held_questions_user_id_question_id_pk" PRIMARY KEY("user_id","question_id")
 );
 --> statement-breakpoint
+CREATE TABLE "boards" (
+	"tournament_id" text PRIMARY KEY NOT NULL,
+	"keys" text NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"epoch" integer DEFAULT 0 NOT NULL,
+	"released_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "entries" (
+	"tournament_id" text NOT NULL,
+	"seq" integer NOT NULL,
+	"user_id" text,
+	"name" text,
+	"district" text,
+	"choices" text NOT NULL,
+	"times" text NOT NULL,
+	"score_hundredths" integer NOT NULL,
+	"time_taken_ms" integer NOT NULL,
+	"submitted_at" bigint NOT NULL,
+	"ranked" boolean NOT NULL,
+	"disqualified_for" text,
+	"delivered" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "entries_tournament_id_seq_pk" PRIMARY KEY("tournament_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "seats" (
+	"user_id" text NOT NULL,
+	"tournament_id" text NOT NULL,
+	"joined_at" bigint NOT NULL,
+	"device_id" text,
+	"name" text NOT NULL,
+	"district" text,
+	"ranked" boolean NOT NULL,
+	CONSTRAINT "seats_user_id_tournament_id_pk" PRIMARY KEY("user_id","tournament_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tournament_questions" (
+	"tournament_id" text NOT NULL,
+	"position" integer NOT NULL,
+	"question_id" text NOT NULL,
+	CONSTRAINT "tournament_questions_tournament_id_position_pk" PRIMARY KEY("tournament_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "tournaments" (
+	"id" text PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"title_en" text,
+	"type" text NOT NULL,
+	"tracks" jsonb NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"mark_hundredths" integer NOT NULL,
+	"negative_hundredths" integer NOT NULL,
+	"split" jsonb NOT NULL,
+	"uses_published" boolean NOT NULL,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	"notices" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unfilled_tournaments" (
+	"id" text PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"title_en" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"missing" jsonb NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "masteries" ADD CONSTRAINT "masteries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -272,6 +340,10 @@ ALTER TABLE "ai_sets" ADD CONSTRAINT "ai_sets_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_counters" ADD CONSTRAINT "change_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "held_questions" ADD CONSTRAINT "held_questions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "boards" ADD CONSTRAINT "boards_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seats" ADD CONSTRAINT "seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournament_questions" ADD CONSTRAINT "tournament_questions_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournament_questions" ADD CONSTRAINT "tournament_questions_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "attempts_user_id_change_index" ON "attempts" USING btree ("user_id","change");--> statement-breakpoint
 CREATE INDEX "attempts_user_id_submitted_at_index" ON "attempts" USING btree ("user_id","submitted_at");--> statement-breakpoint
@@ -289,4 +361,8 @@ CREATE INDEX "questions_created_by_index" ON "questions" USING btree ("created_b
 CREATE INDEX "problem_reports_resolved_question_id_index" ON "problem_reports" USING btree ("resolved","question_id");--> statement-breakpoint
 CREATE INDEX "problem_reports_question_id_index" ON "problem_reports" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "ai_sets_user_id_change_index" ON "ai_sets" USING btree ("user_id","change");--> statement-breakpoint
-CREATE INDEX "bookmarks_user_id_change_index" ON "bookmarks" USING btree ("user_id","change");
+CREATE INDEX "bookmarks_user_id_change_index" ON "bookmarks" USING btree ("user_id","change");--> statement-breakpoint
+CREATE UNIQUE INDEX "entries_user_id_tournament_id_index" ON "entries" USING btree ("user_id","tournament_id");--> statement-breakpoint
+CREATE INDEX "seats_tournament_id_index" ON "seats" USING btree ("tournament_id");--> statement-breakpoint
+CREATE INDEX "tournament_questions_question_id_index" ON "tournament_questions" USING btree ("question_id");--> statement-breakpoint
+CREATE INDEX "tournaments_start_at_index" ON "tournaments" USING btree ("start_at");

@@ -8,6 +8,7 @@ import { reportRoutes } from './reports/routes';
 import { importRoutes } from './importing/routes';
 import type { Services } from './services';
 import { syncRoutes } from './sync/routes';
+import { tournamentRoutes } from './tournaments/routes';
 
 export const domains: ((api: Api, services: Services) => void | Promise<void>)[] = [
   systemRoutes,
@@ -15,6 +16,7 @@ export const domains: ((api: Api, services: Services) => void | Promise<void>)[]
   accountRoutes,
   attemptRoutes,
   syncRoutes,
+  tournamentRoutes,
   editorRoutes,
   reportRoutes,
   importRoutes,

@@ -7,6 +7,7 @@ import { eq, ne, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
+import { anonymiseEntries } from '../tournaments/rejudge';
 import type { Services } from '../services';
 import { openSession } from './sessions';
 import { signInCodes, users, type User } from './tables';
@@ -60,6 +61,7 @@ export async function appointEditors(db: Db, emails: readonly string[]): Promise
 /** Sessions, attempts, bookmarks, mastered events and generated sets go with the row. */
 export async function deleteAccount(db: Db, user: User): Promise<void> {
   await db.transaction(async (tx) => {
+    await anonymiseEntries(tx, user.id);
     await tx.delete(signInCodes).where(eq(signInCodes.email, user.email));
     await tx.delete(users).where(eq(users.id, user.id));
   });

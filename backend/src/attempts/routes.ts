@@ -8,6 +8,7 @@ import { Problem } from '../http/problem';
 import type { Services } from '../services';
 import { keysOf, uploading } from '../sync/changes';
 import { cursorSchema } from '../sync/pull';
+import { deliverReleasedEntries } from '../tournaments/delivery';
 import { gradeAttempt, mistakesOf } from './grading';
 import { acceptAttempts, questionIdsOf, toAttempt } from './store';
 import { attempts } from './tables';
@@ -60,12 +61,18 @@ export function attemptRoutes(api: Api, { db, clock }: Services): void {
         querystring: z.object({ after: cursorSchema }),
       },
     },
-    async ({ user, query }) => gradedPage(db, user.id, gt(attempts.change, query.after)),
+    async ({ user, query }) => {
+      await deliverReleasedEntries(db, user.id);
+      return gradedPage(db, user.id, gt(attempts.change, query.after));
+    },
   );
 
   api.get(
     '/mistakes',
     { config, schema: { summary: 'The questions in the mistake bank.' } },
-    async ({ user }) => ({ mistakes: await mistakesOf(db, user.id) }),
+    async ({ user }) => {
+      await deliverReleasedEntries(db, user.id);
+      return { mistakes: await mistakesOf(db, user.id) };
+    },
   );
 }

@@ -7,6 +7,7 @@ import type { Db } from '../db/database';
 import { bundleWhere, inTheBank } from '../questions/read';
 import { questions } from '../questions/tables';
 import { typesetAll } from '../questions/typesetting';
+import { releasedPaper } from '../tournaments/paper';
 import { slotsOfPaper } from './papers';
 import { papers, tips } from './tables';
 
@@ -49,5 +50,5 @@ export const packContents: Record<
   chapter: (db, chapterId) => bundleWhere(db, and(eq(questions.chapterId, chapterId), inTheBank)),
   paper: paperContents,
   tips: tipsContents,
-  tournament: async () => null,
+  tournament: releasedPaper,
 };

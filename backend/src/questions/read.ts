@@ -72,6 +72,17 @@ export async function withArtwork<Item extends Drawable>(
   return { questions: items, formulas, glyphs, figures };
 }
 
+async function withWhereAsked(db: Db, rows: QuestionRow[]): Promise<Question[]> {
+  const asking = await pastPapersAsking(
+    db,
+    rows.map(({ id }) => id),
+  );
+  return rows.map((row) => toQuestion(row, asking.get(row.id)));
+}
+
+export const bundleOf = async (db: Db, rows: QuestionRow[]): Promise<QuestionBundle> =>
+  withArtwork(db, await withWhereAsked(db, rows));
+
 /** The questions that match, ready for a phone. `which` must include a visibility rule. */
 export async function bundleWhere(db: Db, which: SQL | undefined): Promise<QuestionBundle> {
   const items: Question[] = [];
@@ -82,11 +93,7 @@ export async function bundleWhere(db: Db, which: SQL | undefined): Promise<Quest
       .where(and(which, gt(questions.id, items.at(-1)?.id ?? '')))
       .orderBy(questions.id)
       .limit(ROWS_PER_READ);
-    const asking = await pastPapersAsking(
-      db,
-      rows.map(({ id }) => id),
-    );
-    items.push(...rows.map((row) => toQuestion(row, asking.get(row.id))));
+    items.push(...(await withWhereAsked(db, rows)));
     if (rows.length < ROWS_PER_READ) return withArtwork(db, items);
     await letRequestsIn();
   }

@@ -9,6 +9,8 @@ import { isAnyOf } from '../db/columns';
 import { bumpCounter } from '../db/counters';
 import type { Db } from '../db/database';
 import { Problem } from '../http/problem';
+import { followQuestionEdits } from '../tournaments/rejudge';
+import { reorderFault } from './optionPlaces';
 import { questions, type QuestionRow } from './tables';
 
 const ROWS_PER_WRITE = 200;
@@ -42,11 +44,7 @@ export function editFault(
   if (after.status === 'draft' || after.status === 'sealed') {
     return Problem.invalid({ status: 'A published question can only be retired' });
   }
-  const old = before.options.map(comparableText);
-  const moved = after.options
-    .map(comparableText)
-    .some((option, at) => option !== old[at] && old.includes(option));
-  return moved ? Problem.invalid({ options: 'Published options cannot change places' }) : undefined;
+  return reorderFault(before, after);
 }
 
 /**
@@ -56,7 +54,7 @@ export function editFault(
 export async function saveQuestions(
   tx: Db,
   inputs: QuestionInput[],
-  { fromStarter = false } = {},
+  { fromStarter = false, reason }: { fromStarter?: boolean; reason?: string } = {},
 ): Promise<void> {
   if (inputs.length === 0) return;
   await lockBank(tx);
@@ -74,6 +72,11 @@ export async function saveQuestions(
     const fault = editFault(before.get(input.id), input);
     if (fault) throw fault;
   }
+
+  const edits = inputs.flatMap((after) =>
+    before.has(after.id) ? { before: before.get(after.id)!, after } : [],
+  );
+  await followQuestionEdits(tx, edits, reason);
 
   const corrected = stored.filter(wasReadable).length;
   let correction = corrected && (await bumpCounter(tx, 'corrections', corrected)) - corrected;

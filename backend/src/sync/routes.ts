@@ -13,6 +13,7 @@ import { idSchema, type Api } from '../http/api';
 import { sendPrivateJson } from '../http/gzipped';
 import { bundleWhere } from '../questions/read';
 import type { Services } from '../services';
+import { deliverReleasedEntries } from '../tournaments/delivery';
 import { acceptBookmarks, starredBy } from './bookmarks';
 import { readableAmong, uploading } from './changes';
 import { cursorSchema, pullPage } from './pull';
@@ -93,8 +94,10 @@ export function syncRoutes(api: Api, { db, clock }: Services): void {
         querystring: z.object({ after: cursorSchema, correctionsAfter: cursorSchema }),
       },
     },
-    async (request, reply) =>
-      sendPrivateJson(request, reply, await pullPage(db, request.user.id, request.query)),
+    async (request, reply) => {
+      await deliverReleasedEntries(db, request.user.id);
+      return sendPrivateJson(request, reply, await pullPage(db, request.user.id, request.query));
+    },
   );
 
   api.post(
