@@ -99,3 +99,10 @@ export async function orderBySql(db: Db, tournamentId: string): Promise<number[]
   );
   return rows.map(({ seq }) => seq);
 }
+
+/** Seats every candidate at once, each having joined at a moment of their own. */
+export async function seatEveryone(db: Db, { id, startAt }: TournamentInput): Promise<void> {
+  await db.execute(sql`
+    insert into seats (user_id, tournament_id, joined_at, name, district, ranked)
+    select id, ${id}, ${Date.parse(startAt)}::bigint + abs(hashtext(id) % 50), display_name, district, true from users`);
+}
