@@ -6,6 +6,7 @@ await rm('dist', { recursive: true, force: true });
 await build({
   entryPoints: {
     medha: 'src/cli/main.ts',
+    xlsxProcess: 'src/importing/exporting/xlsxProcess.ts',
     readerProcess: 'src/importing/staging/readerProcess.ts',
   },
   outdir: 'dist',

@@ -152,6 +152,20 @@ describe('an import', () => {
     ]);
   });
 
+  it('leaves sealed questions with the tournament that holds them when it is undone', async () => {
+    const text = numbered(...Array.from({ length: 11 }, (_, at) => [at + 1, `drawn ${at}`]));
+    const { id } = await editor.add(text, { chapterId, status: 'sealed' });
+    const questionIds = (await stored('drawn %')).slice(1).map((row) => row.id);
+    const startAt = new Date(server.clock.now() + 3_600_000).toISOString();
+    const tournament = { title: 'Weekly', type: 'weekly', startAt, durationMin: 10, questionIds };
+    expect((await editor.call('POST', '/editor/tournaments', tournament)).body).toHaveProperty(
+      'id',
+    );
+
+    expect((await editor.undo(id)).kept).toBe(10);
+    expect((await stored('drawn %')).map((row) => row.id)).toEqual(questionIds);
+  });
+
   it('is finished by the next process when one stops halfway', async () => {
     const { id } = await editor.upload(
       numbered(...Array.from({ length: 120 }, (_, at) => [at + 1, `halfway ${at}`])),

@@ -1,9 +1,11 @@
+import { on } from 'node:events';
 import { Readable } from 'node:stream';
 
 import { stringify } from 'csv-stringify/sync';
 
 import { inChunks, letRequestsIn } from '../../db/bulk';
 import { BATCH_ROWS } from '../records';
+import { startSideProcess } from '../sideProcess';
 
 export const SHEET_TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -26,14 +28,17 @@ async function* csvPieces(rows: string[][]): AsyncGenerator<string> {
   }
 }
 
-/** Every cell is typed and formatted as text, so none is run, and a 1/2 typed later is no date. */
+/** The library builds a workbook in one go, which requests must not wait for. */
 async function xlsxBytes(rows: string[][]): Promise<Buffer> {
-  const { default: writeWorkbook } = await import('write-excel-file/node');
-  const data = rows.map((cells) => cells.map((value) => ({ value, type: String, format: '@' })));
-  const columns = rows[0]!.map((name) => ({
-    width: /question|explanation|problems/.test(name) ? 50 : 16,
-  }));
-  return writeWorkbook(data, { sheet: 'Drafts', columns, stickyRowsCount: 1 }).toBuffer();
+  const writer = startSideProcess('xlsxProcess', import.meta.url);
+  try {
+    const replies = on(writer, 'message', { close: ['exit'] });
+    writer.send(rows);
+    for await (const [bytes] of replies) return bytes;
+    throw new Error('The workbook could not be written');
+  } finally {
+    writer.kill();
+  }
 }
 
 export async function spreadsheetOf(rows: string[][], kind: SheetKind): Promise<Readable> {

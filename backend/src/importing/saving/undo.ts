@@ -9,6 +9,7 @@ import type { Db } from '../../db/database';
 import { Problem } from '../../http/problem';
 import { editFault, type QuestionInput, saveQuestions } from '../../questions/save';
 import { questions } from '../../questions/tables';
+import { tournamentQuestions } from '../../tournaments/tables';
 import { BATCH_ROWS, findImport, moveImport, rowsFrom, step } from '../records';
 import { UNDONE } from '../staging/match';
 import { importPapers, type ImportRecord, importRows } from '../tables';
@@ -65,6 +66,11 @@ async function undoNextRows(tx: Db, { id, done, total, kept }: ImportRecord): Pr
     .from(paperSlots)
     .innerJoin(papers, eq(papers.id, paperSlots.paperId))
     .where(isAnyOf(paperSlots.questionId, ids));
+  const { questionId: drawn } = tournamentQuestions;
+  const inTournaments = await tx
+    .select({ drawn })
+    .from(tournamentQuestions)
+    .where(isAnyOf(drawn, ids));
 
   const changed: QuestionInput[] = [];
   const deleted: string[] = [];
@@ -75,7 +81,8 @@ async function undoNextRows(tx: Db, { id, done, total, kept }: ImportRecord): Pr
     const uses = slots.filter((slot) => slot.questionId === questionId);
     const isPublic = question.status === 'published' || question.status === 'retired';
     const retired = { ...question, status: 'retired' as const, problems: [UNDONE] };
-    if (question.revision !== revision) stays += 1;
+    const isDrawn = inTournaments.some((use) => use.drawn === questionId);
+    if (question.revision !== revision || isDrawn) stays += 1;
     else if (replaced && !editFault(question, replaced)) changed.push(replaced);
     else if (replaced ? uses.some(({ published }) => published) : uses.length > 0) stays += 1;
     else if (replaced) {

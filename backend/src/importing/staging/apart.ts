@@ -1,27 +1,15 @@
-import { type ChildProcess, fork } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 import { on } from 'node:events';
-import { fileURLToPath } from 'node:url';
 
 import type { Upload } from '../reading/readFile';
 import { Refusal } from '../reading/refusal';
+import { startSideProcess } from '../sideProcess';
 import type { Parcel } from './parcels';
 import type { ReaderReply } from './readerProcess';
 
-const HEAP_MEGABYTES = 1536;
 const LONGEST_SILENCE_MS = 120_000;
 /** Loading MathJax takes most of a small file's time, and editors import several in a row. */
 const KEPT_WARM_MS = 120_000;
-
-const isSource = import.meta.url.endsWith('.ts');
-const READER = fileURLToPath(new URL(`./readerProcess.${isSource ? 'ts' : 'js'}`, import.meta.url));
-
-const startReader = (): ChildProcess =>
-  fork(READER, {
-    execArgv: [`--max-old-space-size=${HEAP_MEGABYTES}`, ...(isSource ? ['--import', 'tsx'] : [])],
-    cwd: fileURLToPath(new URL('.', import.meta.url)),
-    serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-  });
 
 /**
  * Makes a function that reads a file in another process. Parsing and typesetting take seconds that
@@ -38,7 +26,9 @@ export function createReaders(stopping: AbortSignal): (upload: Upload) => AsyncG
 
   return async function* readApart(upload) {
     stopping.throwIfAborted();
-    const reader = [...idle.keys()].find(({ connected }) => connected) ?? startReader();
+    const reader =
+      [...idle.keys()].find(({ connected }) => connected) ??
+      startSideProcess('readerProcess', import.meta.url);
     clearTimeout(idle.get(reader));
     idle.delete(reader);
     const watchdog = setTimeout(end, LONGEST_SILENCE_MS, reader);
