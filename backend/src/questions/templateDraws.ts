@@ -1,12 +1,14 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { templates } from '@medha/content/templates/index';
+import type { Instance, Template } from '@medha/content/templates/kit/template';
 import { MODEL_WRITTEN } from '@medha/core/questions/question';
 import { seededRandom } from '@medha/core/random';
 
 import { gistHash, type QuestionInput } from './save';
 
-const DRAWS_PER_TURN = 40;
+/** A template that gives nothing fresh in this many draws has run out. */
+const DRAWS_PER_TRY = [4, 60];
 const secretSeed = (): number => randomInt(2 ** 31);
 
 /**
@@ -42,19 +44,25 @@ export async function drawFromTemplates({
     .sort((a, b) => Number(b.difficulty === difficulty) - Number(a.difficulty === difficulty));
   const drawn: DrawnQuestion[] = [];
   const usedTopics = new Set<string>();
+
+  async function freshInstance(template: Template): Promise<Instance | undefined> {
+    const isNewTopic = (topic: string): boolean => !usedTopics.has(`${template.id} ${topic}`);
+    for (const length of DRAWS_PER_TRY) {
+      const candidates = Array.from({ length }, () => template.draw(secretSeed()))
+        .map((instance) => ({ instance, gist: gistHash(instance) }))
+        .filter(({ instance, gist }) => useOf(gist) === use && instance.topics.every(isNewTopic));
+      const seen = await taken(candidates.map(({ gist }) => gist));
+      const fresh = candidates.find(({ gist }) => !seen.has(gist));
+      if (fresh) return fresh.instance;
+    }
+    return undefined;
+  }
+
   for (let template = queue.shift(); template && drawn.length < count; template = queue.shift()) {
-    const { id } = template;
-    const candidates = Array.from({ length: DRAWS_PER_TURN }, () => template.draw(secretSeed()))
-      .map((instance) => ({ instance, gist: gistHash(instance) }))
-      .filter(
-        ({ instance, gist }) =>
-          useOf(gist) === use && !instance.topics.some((topic) => usedTopics.has(`${id} ${topic}`)),
-      );
-    const seen = await taken(candidates.map(({ gist }) => gist));
-    const fresh = candidates.find(({ gist }) => !seen.has(gist));
+    const fresh = await freshInstance(template);
     if (!fresh) continue;
-    const { topics, ...content } = fresh.instance;
-    for (const topic of topics) usedTopics.add(`${id} ${topic}`);
+    const { topics, ...content } = fresh;
+    for (const topic of topics) usedTopics.add(`${template.id} ${topic}`);
     drawn.push({ ...content, id: randomUUID(), credit: MODEL_WRITTEN });
     queue.push(template);
   }
