@@ -175,3 +175,27 @@ test('the list sets the chapter of many at once', async ({ app, server, editor }
   const { body } = await editor.call('GET', '/editor/questions?chapterId=none');
   expect(body.questions).toMatchObject([{ text: 'beta ray' }]);
 });
+
+test('a subject, its chapter and a tip reach the catalog', async ({ app, server, editor: _ }) => {
+  async function save(fields: Record<string, string>) {
+    for (const [label, value] of Object.entries(fields)) await field(app, label).fill(value);
+    await button(app, 'Save').click();
+  }
+  await openEditor(app, server);
+  await button(app, 'Subjects and chapters').click();
+  await button(app, 'New subject').click();
+  await save({ 'Name in Bangla': 'অর্থনীতি', 'Name in English': 'Economics', Code: 'economics' });
+  await control(app, 'tab', 'Economics').click();
+  await button(app, 'New chapter').click();
+  await save({ 'Name in Bangla': 'বাজার', 'Name in English': 'Markets' });
+  await expect(button(app, /Markets/)).toBeVisible();
+  await button(app, 'Back').click();
+  await button(app, 'Tips').click();
+  await control(app, 'tab', 'Economics').click();
+  await button(app, 'New tip').click();
+  await save({ Title: 'চাহিদা', Tip: '$Q = a - bP$' });
+  await expect(button(app, 'চাহিদা')).toBeVisible();
+  const { subjects, chapters } = (await server.call('GET', '/catalog')).body;
+  expect(subjects.at(-1)).toMatchObject({ id: 'economics', tipCount: 1 });
+  expect(chapters.at(-1)).toMatchObject({ subjectId: 'economics', name: 'বাজার' });
+});

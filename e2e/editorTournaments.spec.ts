@@ -1,5 +1,13 @@
+import {
+  addCandidates,
+  addTournament,
+  answersWith,
+  connect,
+  seatEveryone,
+  submit,
+} from '../backend/src/testing/arena';
 import { wholeQuestion } from '../backend/src/testing/editorRecords';
-import { button, shoot, text } from './support/app';
+import { button, control, shoot, text } from './support/app';
 import { expect, field, openEditor, test } from './support/editor';
 
 test.use({ timezoneId: 'America/New_York' });
@@ -47,4 +55,45 @@ test('a tournament is scheduled in Dhaka time from sealed questions, edited and 
   await button(app, 'Cancel it').click();
   await expect(text(app, 'Cancelled')).toBeVisible();
   expect(await listed()).toMatchObject([{ title: 'Saturday test', state: 'cancelled' }]);
+});
+
+test('a key is corrected, a question voided and an entry disqualified, each with a reason', async ({
+  app,
+  server,
+  editor,
+}) => {
+  const tournament = await addTournament(server.db, Date.now() - 60_000);
+  const { id, questionIds } = tournament;
+  const [token] = await addCandidates(server.db, 1);
+  await seatEveryone(server.db, tournament);
+  const socket = await connect(server.url, token);
+  await submit(socket, id, answersWith(questionIds, 5));
+  socket.close();
+  const scores = async () =>
+    (await editor.call('GET', `/tournaments/${id}/leaderboard`)).body.rows.map(
+      ({ score }: { score: number }) => score,
+    );
+  const sheet = app.getByRole('dialog');
+  async function rule(action: string) {
+    await button(sheet, action).click();
+    await expect(text(sheet, 'Fill this in')).toBeVisible();
+    await field(sheet, 'Reason (entrants read it)').fill('Checked against the textbook');
+    await shoot(app, `editor-ruling-${action}`);
+    await button(sheet, action).click();
+    await expect(sheet).toHaveCount(0);
+  }
+
+  await openEditor(app, server, `tournaments/${id}`);
+  await button(app, 'Correct the key').first().click();
+  await control(sheet, 'radio', 'B. two').click();
+  await rule('Correct the key');
+  await expect.poll(scores).toEqual([3.75]);
+  await button(app, 'Void').nth(1).click();
+  await rule('Void');
+  await expect.poll(scores).toEqual([2.75]);
+  await control(app, 'tab', 'Entries').click();
+  await shoot(app, 'editor-entries');
+  await button(app, /^1\. Candidate/).click();
+  await rule('Disqualify');
+  await expect.poll(scores).toEqual([]);
 });

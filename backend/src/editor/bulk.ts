@@ -5,20 +5,30 @@ import { and } from 'drizzle-orm';
 import { chapters, paperSlots } from '../bank/tables';
 import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
-import { saveQuestions } from '../questions/save';
+import { editFault, saveQuestions } from '../questions/save';
 import { questions, type QuestionRow } from '../questions/tables';
+import { isHeld } from '../tournaments/create';
+import { STAYS_SEALED } from '../tournaments/rejudge';
 import { CHANGED_SINCE, checkReference, editingBank, formulaErrors } from './checks';
 import { editable, wordsOf } from './questions';
 
 const CHAPTER_PROBLEMS = ['no-chapter', 'unknown-chapter'];
 const INCOMPLETE = 'It is not complete; open it to see why';
 
-function refusalOf(before: QuestionRow, after: QuestionRow, inPaper: boolean): string | undefined {
+interface Uses {
+  inPaper: boolean;
+  inTournament: boolean;
+}
+
+function refusalOf(
+  before: QuestionRow,
+  after: QuestionRow,
+  { inPaper, inTournament }: Uses,
+): string | undefined {
   if (after.status === before.status) return undefined;
-  const wasReadable = before.status === 'published' || before.status === 'retired';
-  if (wasReadable && (after.status === 'draft' || after.status === 'sealed')) {
-    return 'A published question can only be retired';
-  }
+  const fault = editFault(before, after)?.errors?.status;
+  if (fault) return fault;
+  if (before.status === 'sealed' && inTournament) return STAYS_SEALED;
   if (after.status === 'draft') return undefined;
   if (after.status === 'sealed' && inPaper) return SEALED_IN_PAPER;
   // Some of an import's doubts, such as a missing figure, only a person can settle.
@@ -48,6 +58,11 @@ export async function changeMany(db: Db, change: BulkChange): Promise<BulkOutcom
     const stored = new Map((await read(tx)).map((row) => [row.id, row]));
     const slots = await tx.select().from(paperSlots).where(isAnyOf(paperSlots.questionId, ids));
     const inPapers = new Set(slots.map(({ questionId }) => questionId));
+    const held = await tx
+      .select({ id: questions.id })
+      .from(questions)
+      .where(and(isAnyOf(questions.id, ids), isHeld(tx)));
+    const inTournaments = new Set(held.map(({ id }) => id));
     const accepted: QuestionRow[] = [];
     const refused: BulkOutcome['refused'] = [];
     for (const [id, revision] of revisions) {
@@ -65,7 +80,10 @@ export async function changeMany(db: Db, change: BulkChange): Promise<BulkOutcom
       const reason =
         after.status !== 'draft' && undrawable.has(id)
           ? INCOMPLETE
-          : refusalOf(before, after, inPapers.has(id));
+          : refusalOf(before, after, {
+              inPaper: inPapers.has(id),
+              inTournament: inTournaments.has(id),
+            });
       if (reason) refused.push({ id, reason });
       else accepted.push(after);
     }

@@ -6,13 +6,14 @@ import {
   type QuestionPage,
 } from '@medha/core/editing/wire';
 import { searchableText } from '@medha/core/text/normalise';
-import { and, desc, eq, inArray, isNull, like, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, like, ne, not, or, sql, type SQL } from 'drizzle-orm';
 
 import { chapters, paperSlots } from '../bank/tables';
 import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
 import { withArtwork } from '../questions/read';
 import { questions } from '../questions/tables';
+import { isHeld } from '../tournaments/create';
 import { editable } from './questions';
 
 /** The last row's time of edit and id. */
@@ -35,7 +36,7 @@ export async function lookUpQuestions(
 }
 
 function matching(db: Db, filter: QuestionFilter): SQL | undefined {
-  const { status, subjectId, chapterId, paperId, search = '' } = filter;
+  const { status, subjectId, chapterId, paperId, freeFor, search = '' } = filter;
   const words = searchableText(search).split(' ').filter(Boolean);
   const conditions = [
     status && eq(questions.status, status),
@@ -54,6 +55,8 @@ function matching(db: Db, filter: QuestionFilter): SQL | undefined {
           .from(paperSlots)
           .where(eq(paperSlots.paperId, paperId)),
       ),
+    freeFor &&
+      and(not(questions.voided), or(ne(questions.status, 'sealed'), not(isHeld(db, freeFor)))),
     ...words.map((word) => like(questions.searchText, `%${word.replace(/[\\%_]/g, '\\$&')}%`)),
   ];
   return and(editable, ...conditions.map((condition) => condition || undefined));

@@ -31,6 +31,7 @@ export async function questionRoutes(api: Api, { db }: Services): Promise<void> 
           subjectId: idSchema.optional(),
           chapterId: idSchema.optional().describe('`none` for drafts without a chapter.'),
           paperId: idSchema.optional(),
+          freeFor: idSchema.optional().describe('Only what this tournament may take.'),
           search: z.optional(optionalText(TEXT_LIMITS.name)),
           after: z.string().regex(CURSOR, 'This is not a cursor').optional(),
           limit: z.coerce.number().int().min(1).max(questionsAtOnce).default(30),

@@ -11,6 +11,7 @@ import type { Db } from '../db/database';
 import { Problem } from '../http/problem';
 import { saveQuestions } from '../questions/save';
 import { figures, questions, type QuestionRow } from '../questions/tables';
+import { tournamentQuestions } from '../tournaments/tables';
 import { atRevision, checkReference, editingBank, formulaErrors, refuseErrors } from './checks';
 import { appendToPaper, dropFromPapers } from './papers';
 
@@ -121,6 +122,8 @@ export function deleteDraft(db: Db, id: string, revision: number): Promise<void>
     const { status } = atRevision(await findQuestion(tx, id), revision, 'question');
     if (status !== 'draft') throw Problem.invalid({ status: 'Only a draft can be deleted' });
     await dropFromPapers(tx, id);
+    // Only a cancelled tournament can still name a draft.
+    await tx.delete(tournamentQuestions).where(eq(tournamentQuestions.questionId, id));
     await tx.delete(questions).where(eq(questions.id, id));
   });
 }

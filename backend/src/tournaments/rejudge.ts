@@ -51,6 +51,8 @@ async function changeKey(
     .where(and(eq(entries.tournamentId, tournament.id), ne(choice, SKIPPED)));
 }
 
+export const STAYS_SEALED = 'This question stays sealed until its tournament is over';
+
 interface QuestionEdit {
   before: QuestionRow;
   after: QuestionInput;
@@ -81,7 +83,7 @@ export async function followQuestionEdits(
   for (const { tournament, released, entered, ...use } of uses) {
     const { before, after } = editOf.get(use.questionId)!;
     if (!released && before.status === 'sealed' && after.status !== 'sealed') {
-      throw Problem.invalid({ status: 'This question stays sealed until its tournament is over' });
+      throw Problem.invalid({ status: STAYS_SEALED });
     }
     const begun = entered || stateAt(tournament, Date.now()) !== 'scheduled';
     const fault = begun && reorderFault(before, after);

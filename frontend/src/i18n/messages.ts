@@ -18,6 +18,8 @@ export const BANGLA_MESSAGES: Record<string, string> = {
   'A sealed question cannot be in a paper': 'সিলমোহর করা প্রশ্ন প্রশ্নপত্রে রাখা যায় না',
   'A published question can only be retired': 'প্রকাশিত প্রশ্ন শুধু প্রত্যাহার করা যায়',
   'Published options cannot change places': 'প্রকাশিত অপশনের ক্রম বদলানো যায় না',
+  'This question stays sealed until its tournament is over':
+    'টুর্নামেন্ট শেষ না হওয়া পর্যন্ত প্রশ্নটি সিলমোহর করা থাকবে',
   'Only a draft can be deleted': 'শুধু খসড়া মোছা যায়',
   'It is not complete; open it to see why': 'অসম্পূর্ণ; খুলে কারণ দেখুন',
   'Another editor changed this since you opened it': 'আপনি খোলার পর আরেকজন সম্পাদক এটি বদলেছেন',

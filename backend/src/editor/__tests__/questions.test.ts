@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { saveQuestions, type QuestionInput } from '../../questions/save';
+import { addTournament } from '../../testing/arena';
 import { pastPaper, wholeQuestion } from '../../testing/editorRecords';
 import { editorsServer } from './support';
 
@@ -186,4 +187,21 @@ it('changes many at once, and says which were left', async () => {
     whole.id,
   );
   expect(await listed('chapterId=none')).toContain(unexplained.id);
+});
+
+it("leaves a tournament's sealed questions to it until it is cancelled", async () => {
+  const { id, questionIds } = await addTournament(desk.server.db, Date.now() + 3_600_000);
+  const held = { id: questionIds[0]!, revision: 1 };
+  const free = await addQuestion({ status: 'sealed' });
+  const pickable = (freeFor: string) => listed(`status=sealed&limit=500&freeFor=${freeFor}`);
+  expect(await pickable('new')).toContain(free.id);
+  expect(await pickable('new')).not.toContain(held.id);
+  expect(await pickable(id)).toContain(held.id);
+
+  const unseal = async (questions: object[]) =>
+    (await call('POST', '/editor/questions/bulk', { questions, status: 'draft' })).body;
+  expect(await unseal([held, free])).toMatchObject({ changed: 1, refused: [{ id: held.id }] });
+  await call('POST', `/editor/tournaments/${id}/cancel`);
+  expect((await unseal([held])).changed).toBe(1);
+  expect((await call('DELETE', `/editor/questions/${held.id}?revision=2`)).status).toBe(200);
 });
