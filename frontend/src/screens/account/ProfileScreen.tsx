@@ -1,20 +1,13 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { GuestRecordsCard } from '@/components/account/GuestRecordsCard';
+import { LeavingButtons } from '@/components/account/LeavingButtons';
 import { ProfileForm } from '@/components/account/ProfileForm';
 import { SignInPrompt } from '@/components/account/SignInPrompt';
 import { SyncLine } from '@/components/account/SyncLine';
 import { Button, ListRow, Screen, Section } from '@/components/ui';
-import {
-  useAdoptGuestRecords,
-  useDeleteAccount,
-  useGuestRecords,
-  useSignOut,
-  useUser,
-} from '@/hooks/useAccount';
+import { useAdoptGuestRecords, useGuestRecords, useUser } from '@/hooks/useAccount';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useLocale } from '@/i18n';
 import { showToast } from '@/store/toast';
@@ -42,9 +35,6 @@ function UnclaimedRecords(): ReactElement | null {
 export function ProfileScreen(): ReactElement {
   const { t } = useLocale();
   const user = useUser();
-  const onError = useFailureToast();
-  const signOut = useSignOut();
-  const deleteAccount = useDeleteAccount();
   if (!user) {
     return (
       <Screen title={t('account.profile')}>
@@ -61,20 +51,7 @@ export function ProfileScreen(): ReactElement {
       <ListRow icon={Mail} title={user.email} subtitle={t('account.email')} />
       <SyncLine />
       <UnclaimedRecords />
-      <Button
-        variant="soft"
-        icon={LogOut}
-        label={t('account.signOut')}
-        busy={signOut.isPending}
-        onPress={() => signOut.mutate(undefined, { onError })}
-      />
-      <Button
-        variant="danger"
-        icon={Trash}
-        label={t('account.delete')}
-        busy={deleteAccount.isPending}
-        onPress={() => deleteAccount.mutate(undefined, { onError })}
-      />
+      <LeavingButtons />
     </ProfileForm>
   );
 }

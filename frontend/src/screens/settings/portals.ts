@@ -1,0 +1,18 @@
+export const PORTALS = [
+  ['ঢাকা বিশ্ববিদ্যালয়', 'University of Dhaka', 'admission.eis.du.ac.bd'],
+  ['জাহাঙ্গীরনগর বিশ্ববিদ্যালয়', 'Jahangirnagar University', 'juniv.edu'],
+  ['রাজশাহী বিশ্ববিদ্যালয়', 'University of Rajshahi', 'admission.ru.ac.bd'],
+  ['চট্টগ্রাম বিশ্ববিদ্যালয়', 'University of Chittagong', 'admission.cu.ac.bd'],
+  ['জগন্নাথ বিশ্ববিদ্যালয়', 'Jagannath University', 'admission.jnu.ac.bd'],
+  ['বুয়েট', 'BUET', 'ugadmission.buet.ac.bd'],
+  ['রুয়েট', 'RUET', 'admission.ruet.ac.bd'],
+  ['কুয়েট', 'KUET', 'admission.kuet.ac.bd'],
+  ['চুয়েট', 'CUET', 'cuet.ac.bd'],
+  ['বুটেক্স', 'BUTEX', 'www.butex.edu.bd'],
+  ['এমআইএসটি', 'MIST', 'www.mist.ac.bd'],
+  ['মেডিকেল, ডেন্টাল ও হেলথ টেকনোলজি', 'MBBS, BDS and health technology', 'dgme.gov.bd'],
+  ['নার্সিং ও মিডওয়াইফারি কাউন্সিল', 'Nursing and Midwifery Council', 'bnmc.gov.bd'],
+  ['জিএসটি গুচ্ছ', 'GST cluster', 'gstadmission.ac.bd'],
+  ['কৃষি গুচ্ছ', 'Agriculture cluster', 'acas.edu.bd'],
+  ['পাঠ্যপুস্তক বোর্ড (এনসিটিবি)', 'Textbook board (NCTB)', 'nctb.gov.bd'],
+] as const satisfies [name: string, nameEn: string, host: string][];
