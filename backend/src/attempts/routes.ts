@@ -12,6 +12,7 @@ import { deliverReleasedEntries } from '../tournaments/delivery';
 import { gradeAttempt, mistakesOf } from './grading';
 import { acceptAttempts, questionIdsOf, toAttempt } from './store';
 import { attempts } from './tables';
+import { weeklyReportOf } from './weekly';
 
 const ATTEMPTS_PER_PAGE = 1000;
 
@@ -73,6 +74,15 @@ export function attemptRoutes(api: Api, { db, clock }: Services): void {
     async ({ user }) => {
       await deliverReleasedEntries(db, user.id);
       return { mistakes: await mistakesOf(db, user.id) };
+    },
+  );
+
+  api.get(
+    '/reports/weekly',
+    { config, schema: { summary: 'This week, Saturday to Friday in Dhaka, by the current keys.' } },
+    async ({ user }) => {
+      await deliverReleasedEntries(db, user.id);
+      return weeklyReportOf(db, user.id, clock.now());
     },
   );
 }
