@@ -12,12 +12,12 @@
 - id: acc-01-02
   difficulty: easy
   text: 'লেনদেন প্রথম কোথায় তারিখ অনুসারে লেখা হয়?'
-  options: ['কার্যপত্র', 'রেওয়ামিল', 'খতিয়ান', 'জাবেদা']
-  answer: D
+  options: ['কার্যপত্র', 'রেওয়ামিল', 'জাবেদা', 'খতিয়ান']
+  answer: C
   explanation: 'জাবেদা হিসাবের প্রাথমিক বই; সেখান থেকে খতিয়ানে তোলা হয়।'
   en:
     text: 'Where are transactions first recorded in date order?'
-    options: ['Worksheet', 'Trial balance', 'Ledger', 'Journal']
+    options: ['Worksheet', 'Trial balance', 'Journal', 'Ledger']
     explanation: 'The journal is the book of first entry, from which the ledger is posted.'
 
 - id: acc-01-03
@@ -110,12 +110,12 @@
 - id: acc-01-10
   difficulty: medium
   text: 'ধারে কেনা পণ্য ফেরত পাঠানোর সময় ক্রেতা কোন দলিল তৈরি করেন?'
-  options: ['বিক্রয় চালান', 'ক্রেডিট নোট', 'ক্যাশ মেমো', 'ডেবিট নোট']
-  answer: D
+  options: ['বিক্রয় চালান', 'ক্রেডিট নোট', 'ডেবিট নোট', 'ক্যাশ মেমো']
+  answer: C
   explanation: 'ক্রেতা এতে জানান যে বিক্রেতার হিসাব ডেবিট করা হয়েছে।'
   en:
     text: 'Which document does a buyer prepare when returning goods bought on credit?'
-    options: ['Sales invoice', 'Credit note', 'Cash memo', 'Debit note']
+    options: ['Sales invoice', 'Credit note', 'Debit note', 'Cash memo']
     explanation: 'It tells the seller that the seller’s account has been debited.'
 
 - id: acc-01-11

@@ -45,12 +45,12 @@
 - id: acc-02-05
   difficulty: medium
   text: 'মজুদ পণ্য ক্রয়মূল্য ও নিট আদায়যোগ্য মূল্যের মধ্যে কমটিতে দেখানো হয় কোন নীতিতে?'
-  options: ['পূর্ণ প্রকাশ', 'সামঞ্জস্যতা', 'ব্যবসায়িক সত্তা', 'রক্ষণশীলতা']
-  answer: D
+  options: ['পূর্ণ প্রকাশ', 'সামঞ্জস্যতা', 'রক্ষণশীলতা', 'ব্যবসায়িক সত্তা']
+  answer: C
   explanation: 'সম্ভাব্য ক্ষতি আগেই ধরা হয়, সম্ভাব্য লাভ ধরা হয় না।'
   en:
     text: 'Which principle values inventory at the lower of cost and net realisable value?'
-    options: ['Full disclosure', 'Consistency', 'Business entity', 'Conservatism']
+    options: ['Full disclosure', 'Consistency', 'Conservatism', 'Business entity']
     explanation: 'Likely losses are recognised early, and likely gains are not.'
 
 - id: acc-02-06

@@ -17,7 +17,7 @@
   explanation: 'সেতুর আয়ন দুই অর্ধকোষে গিয়ে জমে ওঠা চার্জ প্রশমিত করে; ইলেকট্রন যায় বাইরের তার দিয়ে।'
   en:
     text: 'What does the salt bridge of a galvanic cell do?'
-    options: ['Stops the electrodes corroding', 'Keeps the solutions neutral', 'Carries the electrons', 'Catalyses the cell reaction']
+    options: ['Stops the electrodes corroding', 'Keeps the solutions uncharged', 'Carries the electrons', 'Catalyses the cell reaction']
     explanation: 'Its ions cancel the charge building up in each half-cell; electrons travel by the wire.'
 
 - id: chem2-04-03

@@ -57,7 +57,7 @@
 - id: eng-02-09
   difficulty: medium
   text: |-
-    These sentences are offered as correct English.
+    Check the grammar of each sentence.
     i. She let me to use her pen.
     ii. She made me rewrite the essay.
     iii. She allowed me to leave early.

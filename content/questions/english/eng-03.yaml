@@ -57,7 +57,7 @@
 - id: eng-03-09
   difficulty: medium
   text: |-
-    These sentences are offered as correct English.
+    Check the grammar of each sentence.
     i. He came on foot.
     ii. He came by bus.
     iii. He reached to the station.

@@ -57,7 +57,7 @@
 - id: eng-04-09
   difficulty: medium
   text: |-
-    These sentences are offered as correct English.
+    Check the grammar of each sentence.
     i. The cattle are grazing.
     ii. The news is good.
     iii. My scissors are blunt.

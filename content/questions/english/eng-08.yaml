@@ -57,7 +57,7 @@
 - id: eng-08-09
   difficulty: medium
   text: |-
-    These sentences are offered as correct English.
+    Check the grammar of each sentence.
     i. One of my friends is a nurse.
     ii. She is good at both singing and dancing.
     iii. Let Rafi and me go.

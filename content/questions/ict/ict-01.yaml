@@ -1,8 +1,8 @@
 - id: ict-01-01
   difficulty: easy
   text: 'অক্টাল পদ্ধতিতে কোনটি বৈধ সংখ্যা নয়?'
-  options: ['107', '256', '128', '770']
-  answer: C
+  options: ['107', '256', '770', '128']
+  answer: D
   explanation: 'অক্টালে শুধু 0 থেকে 7 অঙ্ক থাকে; 8 নেই।'
   en:
     text: 'Which is not a valid octal number?'
@@ -120,8 +120,8 @@
 - id: ict-01-11
   difficulty: hard
   text: '$(34)_x = (25)_{10}$ হলে ভিত্তি $x$ কত?'
-  options: ['8', '6', '7', '5']
-  answer: C
+  options: ['8', '6', '5', '7']
+  answer: D
   explanation: 'ডান দিক থেকে অঙ্ক দুটির স্থানীয় মান 1 ও $x$।'
   detail: |-
     $3x + 4 = 25$

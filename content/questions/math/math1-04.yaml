@@ -79,7 +79,7 @@
       $x^2 - 10x + 9 = 0$
       $x = 1,\ 9$
       $9 - 1 = 8$
-    shortcut: 'The x-intercept is $2\sqrt{g^2 - c}$.'
+    shortcut: 'The chord on the x-axis has length $2\sqrt{g^2 - c}$.'
 
 - id: math1-04-07
   difficulty: medium

@@ -8,7 +8,7 @@ import { instanceIdentity } from '../templates/kit/template';
 
 const SEEDS = 1000;
 const NONSENSE =
-  /NaN|Infinity(?! )|\$undefined|\[object|\d\.\d{7}|\de[+-]\d\d|[+-] -\d|\{(term|fact)\}/;
+  /NaN|Infinity(?! )|\$undefined|\[object|\d\.\d{7}|\de[+-]\d\d|[+-] -\d|\{(term|fact|filled)\}/;
 
 // Numbers do not change whether a formula parses, so each shape is typeset once.
 const shapes = new Set();

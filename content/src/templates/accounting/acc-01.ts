@@ -1,7 +1,7 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import { near } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { bn, en, inTaka } from './amounts';
 
 const chapterId = 'acc-01';
@@ -82,7 +82,7 @@ const accountClass = facts({
   ],
 });
 
-const profitFromCapital = calculation({
+const profitFromCapital = numeric({
   id: 'acc-01-profit-from-capital',
   chapterId,
   difficulty: 'medium',
@@ -99,6 +99,10 @@ const profitFromCapital = calculation({
     closing - opening - drawings + added,
     closing - opening + drawings + added,
     closing - opening - drawings - added,
+    closing - opening,
+    closing - opening + drawings,
+    closing - opening - added,
+    drawings + added,
   ],
   holds: ({ opening, closing, drawings, added }, profit) =>
     opening + added + profit - drawings === closing,
@@ -119,7 +123,7 @@ const profitFromCapital = calculation({
   }),
 });
 
-const discounts = calculation({
+const discounts = numeric({
   id: 'acc-01-discounts',
   chapterId,
   difficulty: 'hard',
@@ -130,7 +134,14 @@ const discounts = calculation({
   }),
   answer: ({ list, trade, cash }) => (list * (100 - trade) * (100 - cash)) / 10000,
   slips: ({ list, trade, cash }) =>
-    [100 - trade - cash, 100 - trade, 100 - cash].map((percent) => (list * percent) / 100),
+    [
+      100 - trade - cash,
+      100 - trade,
+      100 - cash,
+      100 - trade + cash,
+      100 - trade - 2 * cash,
+      100 - 2 * trade,
+    ].map((percent) => (list * percent) / 100),
   holds: ({ list, trade, cash }, paid) =>
     near(paid / (1 - cash / 100) + (list * trade) / 100, list),
   show: inTaka,

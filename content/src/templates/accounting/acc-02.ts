@@ -1,11 +1,11 @@
-import { calculation } from '../kit/calculation';
 import { near } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { bn, en, inTaka } from './amounts';
 
 const chapterId = 'acc-02';
 
-const straightLine = calculation({
+const straightLine = numeric({
   id: 'acc-02-straight-line',
   chapterId,
   difficulty: 'easy',
@@ -16,7 +16,14 @@ const straightLine = calculation({
   },
   answer: ({ price, fitting, scrap, years }) => (price + fitting - scrap) / years,
   slips: ({ price, fitting, scrap, years }) =>
-    [price - scrap, price + fitting, price + fitting + scrap].map((amount) => amount / years),
+    [
+      price - scrap,
+      price + fitting,
+      price + fitting + scrap,
+      price - fitting - scrap,
+      price - 2 * scrap,
+      price + scrap,
+    ].map((amount) => amount / years),
   holds: ({ price, fitting, scrap, years }, charge) => price + fitting - charge * years === scrap,
   show: inTaka,
   write: ({ price, fitting, scrap, years }, charge) => ({
@@ -35,17 +42,21 @@ const straightLine = calculation({
   }),
 });
 
-const reducingBalance = calculation({
+const reducingBalance = numeric({
   id: 'acc-02-reducing-balance',
   chapterId,
   difficulty: 'hard',
   pick: (random) => ({ cost: random.int(2, 30) * 20000, rate: random.oneOf([10, 15, 20, 25, 30]) }),
   answer: ({ cost, rate }) => (cost * (100 - rate) ** 2) / 10000,
-  slips: ({ cost, rate }, value) => [
-    (cost * (100 - 2 * rate)) / 100,
-    (cost * (100 - rate)) / 100,
-    cost - value,
-  ],
+  slips: ({ cost, rate }, value) =>
+    [
+      (cost * (100 - 2 * rate)) / 100,
+      (cost * (100 - rate)) / 100,
+      cost - value,
+      (cost * (100 - rate) ** 3) / 1e6,
+      cost - (cost * rate * (100 - rate)) / 10000,
+      cost - (cost * rate ** 2) / 10000,
+    ].filter(Number.isInteger),
   holds: ({ cost, rate }, value) =>
     near(
       [1, 2].reduce((left) => left - (left * rate) / 100, cost),
@@ -71,7 +82,7 @@ const reducingBalance = calculation({
   },
 });
 
-const costOfSales = calculation({
+const costOfSales = numeric({
   id: 'acc-02-cost-of-sales',
   chapterId,
   difficulty: 'medium',
@@ -88,6 +99,9 @@ const costOfSales = calculation({
     cost - carriage,
     cost + 2 * (closing - opening),
     cost + closing,
+    cost - 2 * carriage,
+    cost - opening,
+    cost + 2 * closing,
   ],
   holds: ({ opening, purchases, carriage, closing }, cost) =>
     cost + closing - opening === purchases + carriage,

@@ -1,7 +1,7 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import { near } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { bn, en, inTaka } from '../accounting/amounts';
 
 const chapterId = 'bus-01';
@@ -116,11 +116,6 @@ const document = facts({
       ['এটি বিরোধ মেটাতে সাহায্য করে।', 'It helps settle disputes.'],
     ],
     [
-      ['উপবিধি', 'set of by-laws'],
-      ['সমবায় সমিতি পরিচালনার নিয়ম', 'a co-operative’s rulebook'],
-      ['নিবন্ধনের সময় এটি জমা দিতে হয়।', 'It is filed on registration.'],
-    ],
-    [
       ['ট্রেড লাইসেন্স', 'trade licence'],
       ['স্থানীয় সরকারের দেওয়া ব্যবসায়ের অনুমতি', 'a local authority’s permit to trade'],
       ['পৌরসভার মতো প্রতিষ্ঠান এটি দেয়।', 'A body such as a municipality issues it.'],
@@ -136,14 +131,14 @@ const document = facts({
       ['এটি দেখিয়ে পণ্য খালাস হয়।', 'The goods are released against it.'],
     ],
     [
-      ['বিমাপত্র', 'insurance policy'],
+      ['অগ্নিবিমাপত্র', 'fire insurance policy'],
       ['ক্ষতিপূরণের চুক্তির দলিল', 'a contract to make good a loss'],
       ['বিনিময়ে প্রিমিয়াম দিতে হয়।', 'A premium is paid for it.'],
     ],
   ],
 });
 
-const dividend = calculation({
+const dividend = numeric({
   id: 'bus-01-dividend',
   chapterId,
   difficulty: 'medium',
@@ -154,12 +149,15 @@ const dividend = calculation({
     rate: random.oneOf([5, 8, 10, 12, 15, 20]),
   }),
   answer: ({ shares, face, rate }) => (shares * face * rate) / 100,
-  slips: ({ shares, face, premium }, dividend) => [
-    dividend * premium,
-    dividend * (premium - 1),
-    shares * face,
-    dividend / 2,
-  ],
+  slips: ({ shares, face, premium }, dividend) =>
+    [
+      dividend * premium,
+      dividend * (premium - 1),
+      shares * face,
+      dividend / 2,
+      dividend / 10,
+      dividend / 4,
+    ].filter(Number.isInteger),
   holds: ({ shares, face, rate }, dividend) => near(dividend / shares / face, rate / 100),
   show: inTaka,
   write: ({ shares, face, premium, rate }, dividend) => ({

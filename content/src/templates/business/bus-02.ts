@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { bn, en } from '../accounting/amounts';
 
 const chapterId = 'bus-02';
@@ -132,7 +132,7 @@ const managementFunction = facts({
   ],
 });
 
-const breakEven = calculation({
+const breakEven = numeric({
   id: 'bus-02-break-even',
   chapterId,
   difficulty: 'hard',
@@ -152,6 +152,8 @@ const breakEven = calculation({
       units * 2,
       units / 2,
       units * 10,
+      units / 4,
+      units * 4,
     ].filter(Number.isInteger),
   holds: ({ price, variable, fixed }, units) => units * price === fixed + units * variable,
   show: (units) => [`${bn(units)} একক`, `${en(units)} units`],

@@ -1,7 +1,7 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import { near, num } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 
 const chapterId = 'chem1-01';
 
@@ -80,7 +80,7 @@ const hazard = facts({
   id: 'chem1-01-hazard',
   chapterId,
   difficulty: 'medium',
-  ask: ['{term}-এর প্রধান ঝুঁকি কোনটি?', 'What is the chief hazard of {term}?'],
+  ask: ['{term} প্রধানত কোন ধরনের ঝুঁকিপূর্ণ পদার্থ?', 'What is the chief hazard of {term}?'],
   askBack: ['কোনটি প্রধানত {fact}?', 'Which is chiefly {fact}?'],
   statement: ['{term} প্রধানত {fact}।', 'The chief hazard of {term} is that it is {fact}.'],
   rows: [
@@ -147,7 +147,7 @@ const hazard = facts({
   ],
 });
 
-const dilution = calculation({
+const dilution = numeric({
   id: 'chem1-01-dilution',
   chapterId,
   difficulty: 'medium',
@@ -165,6 +165,7 @@ const dilution = calculation({
     volume * 2,
     volume / 10,
     volume / 2,
+    volume / 4,
   ],
   holds: ({ stock, target, flask }, volume) =>
     near((stock * (volume / 1000)) / (flask / 1000), target),

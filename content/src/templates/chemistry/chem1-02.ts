@@ -2,6 +2,7 @@ import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import { near, sci } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 
 const chapterId = 'chem1-02';
 
@@ -64,7 +65,7 @@ const ionParticles = calculation({
   }),
 });
 
-const solubilityProduct = calculation({
+const solubilityProduct = numeric({
   id: 'chem1-02-solubility-product',
   chapterId,
   difficulty: 'medium',
@@ -93,6 +94,9 @@ const solubilityProduct = calculation({
     4 * solubility ** 3,
     ions * solubility,
     product * 10,
+    product / 10,
+    product / 2,
+    solubility ** (ions + 1),
   ],
   holds: ({ solubility, cations, anions }, product) =>
     near((cations * solubility) ** cations * (anions * solubility) ** anions, product),

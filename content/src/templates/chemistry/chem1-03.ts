@@ -74,7 +74,7 @@ const shape = facts({
     ],
     [
       '$\\ce{ClF3}$',
-      ['T-আকৃতির', 'T-shaped'],
+      ['T অক্ষরের মতো', 'T-shaped'],
       ['3টি বন্ধনজোড় ও 2টি মুক্তজোড়।', 'It has 3 bond pairs and 2 lone pairs.'],
     ],
   ],

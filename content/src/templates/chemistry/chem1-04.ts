@@ -1,10 +1,10 @@
-import { calculation } from '../kit/calculation';
 import { near, num, sci } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 
 const chapterId = 'chem1-04';
 
-const ph = calculation({
+const ph = numeric({
   id: 'chem1-04-ph',
   chapterId,
   difficulty: 'medium',
@@ -34,6 +34,8 @@ const ph = calculation({
     isBase ? 14 - power - log : power + log,
     ph + 1,
     ph - 1,
+    isBase ? ph + 0.3 : ph - 0.3,
+    ph - 0.6,
   ],
   holds: ({ isBase, ions, molarity }, ph) =>
     near(10 ** (isBase ? ph - 14 : -ph), ions * molarity, 0.02),
@@ -54,7 +56,7 @@ const ph = calculation({
   },
 });
 
-const equilibriumConstant = calculation({
+const equilibriumConstant = numeric({
   id: 'chem1-04-equilibrium-constant',
   chapterId,
   difficulty: 'hard',
@@ -75,6 +77,8 @@ const equilibriumConstant = calculation({
     constant / 2,
     constant * 2,
     constant / litres,
+    constant * 4,
+    constant * litres ** 2,
   ],
   holds({ start, split, litres }, constant) {
     const product = Math.sqrt((constant * (start - split)) / litres) * litres;
@@ -94,7 +98,7 @@ const equilibriumConstant = calculation({
   }),
 });
 
-const rateLaw = calculation({
+const rateLaw = numeric({
   id: 'chem1-04-rate-law',
   chapterId,
   difficulty: 'medium',
@@ -116,9 +120,14 @@ const rateLaw = calculation({
     timesA ** orderA,
     (timesA * timesB) ** 2,
     factor * 2,
+    factor * timesA,
+    factor * timesB,
+    timesA + timesB,
   ],
-  holds: ({ orderA, orderB, timesA, timesB }, factor) =>
-    near(Math.log(factor), orderA * Math.log(timesA) + orderB * Math.log(timesB)),
+  holds({ orderA, orderB, timesA, timesB }, factor) {
+    const rate = (a: number, b: number): number => 0.7 * a ** orderA * b ** orderB;
+    return near(rate(0.2 * timesA, 0.3 * timesB), factor * rate(0.2, 0.3));
+  },
   show: (factor) => [`${factor} গুণ`, `${factor} times`],
   write: ({ orderA, orderB, timesA, timesB, law }, factor) => ({
     text: [

@@ -1,7 +1,7 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import { near, num } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 
 const chapterId = 'chem1-05';
 
@@ -72,7 +72,7 @@ const additive = facts({
     [
       ['মনোসোডিয়াম গ্লুটামেট', 'monosodium glutamate'],
       ['স্বাদবর্ধক', 'a flavour enhancer'],
-      ['এটিই টেস্টিং সল্ট।', 'It gives a savoury taste.'],
+      ['এটি টেস্টিং সল্ট নামে পরিচিত।', 'It is known as tasting salt.'],
     ],
     [
       ['পেকটিন', 'pectin'],
@@ -147,7 +147,7 @@ const ingredient = facts({
   ],
 });
 
-const vinegarStrength = calculation({
+const vinegarStrength = numeric({
   id: 'chem1-05-vinegar-strength',
   chapterId,
   difficulty: 'medium',
@@ -156,7 +156,15 @@ const vinegarStrength = calculation({
     volume: random.oneOf([50, 100, 150, 200, 250, 300, 400, 500, 750]),
   }),
   answer: ({ percent, volume }) => (percent * volume) / 6000,
-  slips: ({ percent }, moles) => [percent / 6, percent / 60, moles * 10, moles / 2, moles * 2],
+  slips: ({ percent }, moles) => [
+    percent / 6,
+    percent / 60,
+    moles * 10,
+    moles / 2,
+    moles * 2,
+    moles / 10,
+    moles / 4,
+  ],
   holds: ({ percent, volume }, moles) => near(((moles * 60) / volume) * 100, percent),
   show: (moles) => `${num(moles)} mol`,
   write: ({ percent, volume }, moles) => ({

@@ -1,10 +1,10 @@
-import { calculation } from '../kit/calculation';
 import { near, num } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 
 const chapterId = 'chem2-03';
 
-const soluteMass = calculation({
+const soluteMass = numeric({
   id: 'chem2-03-solute-mass',
   chapterId,
   difficulty: 'easy',
@@ -32,6 +32,7 @@ const soluteMass = calculation({
     mass * 10,
     mass * 2,
     mass / 10,
+    mass / molar,
   ],
   holds: ({ molar, molarity, volume }, mass) => near(mass / molar / (volume / 1000), molarity),
   show: (mass) => `${num(mass)} g`,
@@ -48,7 +49,7 @@ const soluteMass = calculation({
   }),
 });
 
-const titration = calculation({
+const titration = numeric({
   id: 'chem2-03-titration',
   chapterId,
   difficulty: 'medium',
@@ -75,7 +76,15 @@ const titration = calculation({
   },
   answer: ({ protons, accepts, acidMolarity, baseMolarity, baseVolume }) =>
     (accepts * baseMolarity * baseVolume) / (protons * acidMolarity),
-  slips: ({ baseVolume }, volume) => [volume * 2, volume / 2, baseVolume, volume * 4],
+  slips: ({ baseVolume }, volume) => [
+    volume * 2,
+    volume / 2,
+    baseVolume,
+    volume * 4,
+    volume / 4,
+    volume / 10,
+    volume * 3,
+  ],
   holds: ({ protons, accepts, acidMolarity, baseMolarity, baseVolume }, volume) =>
     near((volume * acidMolarity) / (baseVolume * baseMolarity), accepts / protons),
   show: (volume) => `${num(volume)} mL`,
@@ -127,16 +136,23 @@ const SPECIES: Species[] = [
   ['VO^2+', 'V', 1, -2, 2],
 ];
 
-const oxidationNumber = calculation({
+const oxidationNumber = numeric({
   id: 'chem2-03-oxidation-number',
   chapterId,
   difficulty: 'medium',
   pick: (random) => random.oneOf(SPECIES),
   answer: ([, , atoms, rest, charge]) => (charge - rest) / atoms,
   slips: ([, , atoms, rest], state) =>
-    [-rest / atoms, state * atoms, state - 2, state + 1, state - 1, -state].filter(
-      (slip) => slip >= -4 && slip <= 8,
-    ),
+    [
+      -rest / atoms,
+      state * atoms,
+      state - 2,
+      state + 1,
+      state - 1,
+      -state,
+      state + 2,
+      state + 3,
+    ].filter((slip) => slip >= -4 && slip <= 8),
   holds: ([, , atoms, rest, charge], state) => atoms * state + rest === charge,
   show: (state) => `$${state > 0 ? '+' : ''}${state}$`,
   write: ([formula, element, atoms, rest, charge], state) => ({

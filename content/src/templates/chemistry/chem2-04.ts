@@ -1,10 +1,10 @@
-import { calculation } from '../kit/calculation';
 import { near, num } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 
 const chapterId = 'chem2-04';
 
-const deposit = calculation({
+const deposit = numeric({
   id: 'chem2-04-deposit',
   chapterId,
   difficulty: 'medium',
@@ -28,7 +28,15 @@ const deposit = calculation({
     };
   },
   answer: ({ molar, charge, amperes, seconds }) => (molar * amperes * seconds) / (charge * 96500),
-  slips: ({ charge }, mass) => [mass * charge, mass / 2, mass * 10, mass * 2, mass / 10],
+  slips: ({ charge }, mass) => [
+    mass * charge,
+    mass / 2,
+    mass * 10,
+    mass * 2,
+    mass / 10,
+    mass / 4,
+    mass * 4,
+  ],
   holds: ({ molar, charge, amperes, seconds }, mass) =>
     near((mass / molar) * 6.022e23 * charge * 1.602e-19, amperes * seconds, 0.002),
   show: (mass) => `${num(mass)} g`,
@@ -62,7 +70,7 @@ const ELECTRODES: Electrode[] = [
 ];
 const volts = (value: number): string => `${value > 0 ? '+' : '−'}${Math.abs(value).toFixed(2)} V`;
 
-const cellPotential = calculation({
+const cellPotential = numeric({
   id: 'chem2-04-cell-potential',
   chapterId,
   difficulty: 'easy',
@@ -71,7 +79,14 @@ const cellPotential = calculation({
     return Math.abs(a - b) > 0.1 ? { first, a, second, b } : null;
   },
   answer: ({ a, b }) => Math.max(a, b) - Math.min(a, b),
-  slips: ({ a, b }, emf) => [Math.abs(a + b), -emf, -Math.abs(a + b)],
+  slips: ({ a, b }, emf) => [
+    Math.abs(a + b),
+    -emf,
+    -Math.abs(a + b),
+    2 * emf,
+    emf + Math.abs(a),
+    emf + Math.abs(b),
+  ],
   holds: ({ a, b }, emf) => emf > 0 && (near(a + emf, b) || near(b + emf, a)),
   show: volts,
   write: ({ first, a, second, b }, emf) => ({
@@ -87,7 +102,7 @@ const cellPotential = calculation({
   }),
 });
 
-const nernst = calculation({
+const nernst = numeric({
   id: 'chem2-04-nernst',
   chapterId,
   difficulty: 'hard',
@@ -100,6 +115,9 @@ const nernst = calculation({
     standard + 0.03 * power,
     standard - 0.06 * power,
     standard + 0.06 * power,
+    standard,
+    standard - 0.03 * (power + 1),
+    standard - 0.12 * power,
   ],
   holds: ({ standard, power }, potential) =>
     near(10 ** ((2 * (potential - standard)) / 0.06), 10 ** -power),

@@ -1,7 +1,7 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import { near, num } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 
 const chapterId = 'chem2-05';
 
@@ -9,9 +9,9 @@ const material = facts({
   id: 'chem2-05-material',
   chapterId,
   difficulty: 'easy',
-  ask: ['{term}-এর মূল যৌগের সংকেত কোনটি?', 'What is the formula of the main compound in {term}?'],
-  askBack: ['কোনটির মূল যৌগ {fact}?', 'Which is mainly {fact}?'],
-  statement: ['{term}-এর মূল যৌগ {fact}।', 'The main compound in {term} is {fact}.'],
+  ask: ['{term} মূলত কোন যৌগ?', 'What is the formula of the main compound in {term}?'],
+  askBack: ['কোনটি মূলত {fact}?', 'Which is mainly {fact}?'],
+  statement: ['{term} মূলত {fact}।', 'The main compound in {term} is {fact}.'],
   rows: [
     [
       ['জিপসাম', 'gypsum'],
@@ -172,7 +172,7 @@ const PROCESSES = [
   },
 ];
 
-const plantYield = calculation({
+const plantYield = numeric({
   id: 'chem2-05-plant-yield',
   chapterId,
   difficulty: 'medium',
@@ -187,6 +187,9 @@ const plantYield = calculation({
     (inputMass * batches * percent) / 100,
     outputMass * batches - mass,
     mass / 2,
+    2 * mass,
+    inputMass * batches,
+    mass / 4,
   ],
   holds: ({ inputMass, outputMass, batches, percent }, mass) =>
     near((mass / outputMass) * inputMass * (100 / percent), inputMass * batches),

@@ -7,7 +7,7 @@ export const tenseTemplates: Template[] = [
     chapterId: 'eng-02',
     difficulty: 'medium',
     ask: 'Choose the right form of the verb.\n{term}.',
-    statement: '‘{fact}’ completes ‘{term}’.',
+    statement: '{filled}.',
     rows: [
       [
         'I look forward to ___ you',

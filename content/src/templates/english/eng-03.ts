@@ -7,7 +7,7 @@ export const prepositionTemplates: Template[] = [
     chapterId: 'eng-03',
     difficulty: 'medium',
     ask: 'Choose the right preposition.\n{term}.',
-    statement: '‘{fact}’ completes ‘{term}’.',
+    statement: '{filled}.',
     rows: [
       ['Players must abide ___ the rules', 'by', '‘Abide by’ means obey.', ['to', 'on', 'for']],
       ['He was accused ___ theft', 'of', 'One is accused of an offence.', ['for', 'with', 'to']],
@@ -106,7 +106,7 @@ export const prepositionTemplates: Template[] = [
     chapterId: 'eng-03',
     difficulty: 'medium',
     ask: 'Which preposition fits the blank?\n{term}.',
-    statement: '‘{fact}’ completes ‘{term}’.',
+    statement: '{filled}.',
     rows: [
       ['Rina is good ___ chess', 'at', '‘Good at’ names a skill.', ['on', 'to', 'of']],
       [

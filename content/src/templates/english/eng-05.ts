@@ -7,7 +7,7 @@ export const transformationTemplates: Template[] = [
     chapterId: 'eng-05',
     difficulty: 'medium',
     ask: 'Complete the passive form.\n{term}.',
-    statement: '‘{fact}’ completes ‘{term}’.',
+    statement: '{filled}.',
     rows: [
       [
         'They grow tea → Tea ___',
@@ -136,7 +136,7 @@ export const transformationTemplates: Template[] = [
     chapterId: 'eng-05',
     difficulty: 'hard',
     ask: 'Complete the indirect speech.\n{term}.',
-    statement: '‘{fact}’ completes ‘{term}’.',
+    statement: '{filled}.',
     rows: [
       [
         'He said, “I am ill.” → He said that he ___ ill',

@@ -126,7 +126,7 @@ export const correctionTemplates: Template[] = [
     chapterId: 'eng-08',
     difficulty: 'medium',
     ask: 'Choose the words that make the sentence correct.\n{term}.',
-    statement: '‘{fact}’ completes ‘{term}’.',
+    statement: '{filled}.',
     rows: [
       ['I ___ a mistake in the sum', 'made', 'We make a mistake.', ['did', 'gave', 'took']],
       ['Always ___ the truth', 'tell', 'We tell or speak the truth.', ['say', 'talk', 'inform']],

@@ -95,9 +95,12 @@ export const liberationTemplates: Template[] = [
         ['এটি হয় নিউইয়র্কে।', 'It was held in New York.'],
       ],
       [
-        ['মুক্তিযুদ্ধে তিন বাহিনীর সমন্বিত আক্রমণ শুরু', 'the joint offensive marked by Armed Forces Day'],
+        [
+          'মুক্তিযুদ্ধে তিন বাহিনীর সমন্বিত আক্রমণ শুরু',
+          'the start of the three services’ joint offensive',
+        ],
         ['২১ নভেম্বর ১৯৭১', '21 November 1971'],
-        ['দিনটি সশস্ত্র বাহিনী দিবস।', 'The three services began acting together.'],
+        ['দিনটি সশস্ত্র বাহিনী দিবস।', 'It is marked as Armed Forces Day.'],
       ],
       [
         ['বাংলাদেশকে ভারতের স্বীকৃতি', 'India’s recognition of Bangladesh'],

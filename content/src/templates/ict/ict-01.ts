@@ -1,9 +1,10 @@
 import { calculation } from '../kit/calculation';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 
 const chapterId = 'ict-01';
 
-const toDecimal = calculation({
+const toDecimal = numeric({
   id: 'ict-01-to-decimal',
   chapterId,
   difficulty: 'easy',
@@ -15,6 +16,7 @@ const toDecimal = calculation({
     value - 1,
     value * 2,
     value - base,
+    value + 1,
   ],
   holds: ({ value, base }, decimal) =>
     [...value.toString(base)].reduce((sum, digit) => sum * base + parseInt(digit, 16), 0) ===

@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { facts } from '../kit/facts';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 
 const chapterId = 'ict-02';
 
@@ -8,9 +8,9 @@ const htmlTag = facts({
   id: 'ict-02-html-tag',
   chapterId,
   difficulty: 'easy',
-  ask: ['HTML-এ {term} ট্যাগ কী তৈরি করে?', 'What does the HTML tag {term} create?'],
-  askBack: ['HTML-এ {fact} তৈরি করে কোন ট্যাগ?', 'Which HTML tag creates {fact}?'],
-  statement: ['{term} ট্যাগ {fact} তৈরি করে।', 'The {term} tag creates {fact}.'],
+  ask: ['HTML-এ {term} ট্যাগ দিয়ে কী যোগ করা হয়?', 'What does the HTML tag {term} create?'],
+  askBack: ['HTML-এ কোন ট্যাগ দিয়ে {fact} যোগ করা হয়?', 'Which HTML tag creates {fact}?'],
+  statement: ['{term} ট্যাগ দিয়ে {fact} যোগ করা হয়।', 'The {term} tag creates {fact}.'],
   rows: [
     [
       '<a>',
@@ -19,14 +19,14 @@ const htmlTag = facts({
     ],
     [
       '<img>',
-      ['ছবির স্থান', 'an embedded image'],
+      ['ছবি', 'an embedded image'],
       ['ফাইলের ঠিকানা থাকে src অ্যাট্রিবিউটে।', 'Its src attribute names the file.'],
     ],
     ['<br>', ['লাইন বিরতি', 'a line break'], ['এর সমাপ্তি ট্যাগ নেই।', 'It has no closing tag.']],
     [
       '<hr>',
-      ['আনুভূমিক রেখা', 'a horizontal rule'],
-      ['নামটি horizontal rule থেকে।', 'It has no closing tag.'],
+      ['অনুভূমিক রেখা', 'a horizontal rule'],
+      ['নামটি horizontal rule থেকে।', 'The name comes from horizontal rule.'],
     ],
     [
       '<ol>',
@@ -42,22 +42,22 @@ const htmlTag = facts({
     [
       '<td>',
       ['টেবিলের ডেটা ঘর', 'a table data cell'],
-      ['নামটি table data থেকে।', 'It sits inside a row.'],
+      ['নামটি table data থেকে।', 'The name means table data.'],
     ],
     [
       '<sup>',
-      ['ঊর্ধ্বলিপি', 'a superscript'],
+      ['সুপারস্ক্রিপ্ট', 'a superscript'],
       ['ঘাত লিখতে এটি লাগে।', 'Powers are written with it.'],
     ],
     [
       '<sub>',
-      ['নিম্নলিপি', 'a subscript'],
+      ['সাবস্ক্রিপ্ট', 'a subscript'],
       ['রাসায়নিক সংকেত লিখতে এটি লাগে।', 'Chemical formulas are written with it.'],
     ],
     [
       '<p>',
       ['অনুচ্ছেদ', 'a paragraph'],
-      ['নামটি paragraph থেকে।', 'Browsers leave space around it.'],
+      ['নামটি paragraph থেকে।', 'The name is short for paragraph.'],
     ],
     [
       '<h1>',
@@ -67,7 +67,7 @@ const htmlTag = facts({
   ],
 });
 
-const loopSum = calculation({
+const loopSum = numeric({
   id: 'ict-02-loop-sum',
   chapterId,
   difficulty: 'medium',
@@ -89,6 +89,8 @@ const loopSum = calculation({
     sum - start,
     start + rounds * step,
     sum + step,
+    sum + rounds,
+    sum - step,
   ],
   holds({ start, step, limit, inclusive }, sum) {
     let total = 0;

@@ -23,7 +23,7 @@ interface FactTable extends TemplateHeading {
   ask: Words;
   /** Asks for the term of `{fact}`. Only for tables where no other row's term would also do. */
   askBack?: Words;
-  /** A short sentence that joins `{term}` and `{fact}`. */
+  /** A short sentence that joins `{term}` and `{fact}`. `{filled}` is the term with the fact in its blank. */
   statement: Words;
   rows: readonly FactRow[];
 }
@@ -39,7 +39,11 @@ const STATEMENT_OPTIONS: Words[] = [
 
 const fill = (pattern: Words, term: Words, fact: Words): Words =>
   inBoth((say) =>
-    say(pattern).replace(/\{(term|fact)\}/g, (slot) => say(slot === '{term}' ? term : fact)),
+    say(pattern).replace(/\{(term|fact|filled)\}/g, (slot) =>
+      slot === '{filled}'
+        ? say(term).replace('___', () => `**${say(fact)}**`)
+        : say(slot === '{term}' ? term : fact),
+    ),
   );
 
 const lines = (all: Words[]): Words => inBoth((say) => all.map(say).join('\n'));

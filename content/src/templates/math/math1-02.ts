@@ -1,6 +1,7 @@
 import { calculation } from '../kit/calculation';
 import { near, slopeAt, terms } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { f, nonZero, ratio, showRatio, steps, sum, tex } from './notation';
 
 type Vector = readonly [number, number, number];
@@ -57,7 +58,7 @@ const perpendicular = calculation({
   },
 });
 
-const projection = calculation({
+const projection = numeric({
   id: 'math1-02-projection',
   chapterId: 'math1-02',
   difficulty: 'medium',
@@ -75,6 +76,8 @@ const projection = calculation({
     sum(products),
     1 / answer,
     -answer,
+    2 * answer,
+    answer / 2,
   ],
   // The foot of the perpendicular is where the distance to the tip of `a` stops changing.
   holds: ({ a, b, length }, value) =>

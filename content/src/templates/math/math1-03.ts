@@ -1,6 +1,7 @@
 import { calculation } from '../kit/calculation';
 import { gcd, near, terms } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { f, nonZero, point, rightTriangle, showRatio, steps, type Point } from './notation';
 
 type Line = readonly [a: number, b: number, c: number];
@@ -12,7 +13,7 @@ const equation = ([a, b, c]: Line): string => {
 
 const through = (a: number, b: number, [x, y]: Point): Line => [a, b, -a * x - b * y];
 
-const distance = calculation({
+const distance = numeric({
   id: 'math1-03-distance',
   chapterId: 'math1-03',
   difficulty: 'easy',
@@ -25,7 +26,7 @@ const distance = calculation({
   },
   answer: ({ value, norm }) => Math.abs(value) / norm,
   slips: ({ b, c, y, norm, value }) =>
-    [value - 2 * c, value - 2 * b * y, value * norm, value / norm, c].map(
+    [value - 2 * c, value - 2 * b * y, value * norm, value / norm, c, 2 * value, value / 2].map(
       (top) => Math.abs(top) / norm,
     ),
   // A step of that length along the normal ends on the line.

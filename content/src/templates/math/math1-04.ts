@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { near, terms } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { f, nonZero, point, steps, surd } from './notation';
 
 interface Circle {
@@ -18,7 +18,7 @@ const equation = ({ g, h, c }: Circle): string =>
 // Values are squared lengths, so that slips with surds stay exact.
 const showRoot = (square: number): string => f`${surd(square)}`;
 
-const radius = calculation({
+const radius = numeric({
   id: 'math1-04-radius',
   chapterId: 'math1-04',
   difficulty: 'easy',
@@ -28,7 +28,15 @@ const radius = calculation({
   },
   answer: ({ g, h, c }) => g * g + h * h - c,
   slips: ({ g, h, c }, square) =>
-    [square + 2 * c, square ** 2, 4 * square, g * g + h * h, Math.abs(c)].filter((it) => it > 0),
+    [
+      square + 2 * c,
+      square ** 2,
+      4 * square,
+      g * g + h * h,
+      Math.abs(c),
+      Math.sqrt(square),
+      (Math.sqrt(square) - 1) ** 2,
+    ].filter((it) => it > 0),
   holds: (circle, square) => near(leftSide(circle, Math.sqrt(square) - circle.g, -circle.h), 0),
   show: showRoot,
   write({ g, h, c }, square) {
@@ -47,7 +55,7 @@ const radius = calculation({
   },
 });
 
-const tangentLength = calculation({
+const tangentLength = numeric({
   id: 'math1-04-tangent-length',
   chapterId: 'math1-04',
   difficulty: 'medium',
@@ -63,9 +71,15 @@ const tangentLength = calculation({
   },
   answer: ({ circle, x, y }) => leftSide(circle, x, y),
   slips: ({ circle, radiusSquared }, square) =>
-    [square ** 2, square + radiusSquared, square - 2 * circle.c, radiusSquared, 4 * square].filter(
-      (it) => it > 0,
-    ),
+    [
+      square ** 2,
+      square + radiusSquared,
+      square - 2 * circle.c,
+      radiusSquared,
+      4 * square,
+      Math.sqrt(square),
+      square - radiusSquared,
+    ].filter((it) => it > 0),
   holds: ({ circle, x, y, radiusSquared }, square) =>
     near(Math.hypot(x + circle.g, y + circle.h), Math.sqrt(square + radiusSquared)),
   show: showRoot,

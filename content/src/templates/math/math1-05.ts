@@ -1,5 +1,5 @@
-import { calculation } from '../kit/calculation';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { choose, f, factorial, range, steps, sum, tex } from './notation';
 
 const ones = (bits: number): number => (bits === 0 ? 0 : (bits & 1) + ones(bits >> 1));
@@ -9,16 +9,21 @@ const subsets = (items: number, size: number): number =>
   range(0, 2 ** items - 1).filter((bits) => ones(bits) === size).length;
 
 /** Counts the rows by trying each colour in the first place. */
-const rows = (left: number[]): number =>
-  sum(left) === 0
-    ? 1
-    : sum(
-        left.map((count, colour) =>
-          count === 0 ? 0 : rows(left.map((it, at) => (at === colour ? it - 1 : it))),
-        ),
-      );
+function rows(left: number[], known = new Map<string, number>()): number {
+  if (sum(left) === 0) return 1;
+  const startingWith = (colour: number): number =>
+    rows(
+      left.map((it, at) => (at === colour ? it - 1 : it)),
+      known,
+    );
+  const count =
+    known.get(String(left)) ??
+    sum(left.map((flags, colour) => (flags === 0 ? 0 : startingWith(colour))));
+  known.set(String(left), count);
+  return count;
+}
 
-const team = calculation({
+const team = numeric({
   id: 'math1-05-team',
   chapterId: 'math1-05',
   difficulty: 'medium',
@@ -37,6 +42,8 @@ const team = calculation({
     choose(boys + girls, b + g),
     answer * factorial(b) * factorial(g),
     boys * girls,
+    choose(boys, b),
+    2 * answer,
   ],
   holds: ({ boys, girls, b, g }, value) => value / subsets(boys, b) === subsets(girls, g),
   show: String,
@@ -56,7 +63,7 @@ const team = calculation({
   }),
 });
 
-const alikeObjects = calculation({
+const alikeObjects = numeric({
   id: 'math1-05-alike-objects',
   chapterId: 'math1-05',
   difficulty: 'medium',
@@ -73,6 +80,9 @@ const alikeObjects = calculation({
       answer / 2,
       factorial(sum(counts)),
       answer * 6,
+      choose(sum(counts), counts[0]!),
+      answer / 3,
+      sum(counts),
     ].filter(Number.isInteger),
   holds: (counts, value) => rows(counts) === value,
   show: String,

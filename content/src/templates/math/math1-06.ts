@@ -1,6 +1,7 @@
 import { calculation } from '../kit/calculation';
 import { near } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { f, ratio, rightTriangle, showRatio, steps, tex, type Point } from './notation';
 
 const RATIOS = {
@@ -68,7 +69,7 @@ const quadrant = calculation({
 
 const timesPi = (value: number): string => tex`${value === 1 ? '' : ratio(value)}\pi`;
 
-const sector = calculation({
+const sector = numeric({
   id: 'math1-06-sector',
   chapterId: 'math1-06',
   difficulty: 'easy',
@@ -85,6 +86,8 @@ const sector = calculation({
     answer / 2,
     area ? (2 * answer) / r : (answer * r) / 2,
     4 * answer,
+    answer / 4,
+    answer / r,
   ],
   holds: ({ r, degrees, area }, value) => near((value * 360) / degrees, area ? r * r : 2 * r),
   show: (value, { area }) => `${f`${timesPi(value)}`} ${area ? 'cm²' : 'cm'}`,

@@ -1,6 +1,7 @@
 import { calculation } from '../kit/calculation';
 import { near } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { f, radians, ratio, rightTriangle, showRatio, steps, surd, tex } from './notation';
 
 const sumFormula = calculation({
@@ -58,7 +59,7 @@ const sumFormula = calculation({
   },
 });
 
-const cosineRule = calculation({
+const cosineRule = numeric({
   id: 'math1-07-cosine-rule',
   chapterId: 'math1-07',
   difficulty: 'medium',
@@ -72,6 +73,11 @@ const cosineRule = calculation({
     2 * (b * b + c * c) - square,
     b * b + c * c,
     (degrees === 60 ? b - c : b + c) ** 2,
+    (degrees === 60 ? b + c : b - c) ** 2,
+    Math.abs(b * b - c * c),
+    b * c,
+    2 * (b * b + c * c),
+    2 * square,
   ],
   holds: ({ b, c, degrees }, square) =>
     near(

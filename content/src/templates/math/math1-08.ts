@@ -1,6 +1,7 @@
 import { calculation } from '../kit/calculation';
 import { gcd, near, terms } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { f, nonZero, showRatio, steps, tex } from './notation';
 
 type Quotient = readonly [a: number, b: number, c: number, d: number];
@@ -10,7 +11,7 @@ const apply = ([a, b, c, d]: Quotient, x: number): number => (a * x + b) / (c * 
 const quotient = ([a, b, c, d]: Quotient, variable = 'x'): string =>
   tex`\frac{${terms([a, variable], [b, ''])}}{${terms([c, variable], [d, ''])}}`;
 
-const composite = calculation({
+const composite = numeric({
   id: 'math1-08-composite',
   chapterId: 'math1-08',
   difficulty: 'easy',
@@ -27,6 +28,8 @@ const composite = calculation({
     (a * x) ** 2 + b * b + c,
     (a * x - b) ** 2 + c,
     a * x + b + c,
+    (a * x + b) ** 2 - c,
+    (a * x + b + c) ** 2,
   ],
   holds: ({ a, b, c, x }, value) => value === a * a * x * x + 2 * a * b * x + b * b + c,
   show: showRatio,

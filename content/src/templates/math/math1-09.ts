@@ -1,9 +1,10 @@
 import { calculation } from '../kit/calculation';
 import { near, terms } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { f, nonZero, range, ratio, showRatio, steps, tex } from './notation';
 
-const cosineLimit = calculation({
+const cosineLimit = numeric({
   id: 'math1-09-cosine-limit',
   chapterId: 'math1-09',
   difficulty: 'medium',
@@ -17,6 +18,9 @@ const cosineLimit = calculation({
     2 * answer,
     (b - a) / (2 * c),
     (a * a + b * b) / (2 * c),
+    answer / 2,
+    4 * answer,
+    (b + a) ** 2 / c,
   ],
   holds({ a, b, c }, value) {
     const x = 1e-4;

@@ -1,9 +1,9 @@
-import { calculation } from '../kit/calculation';
 import { integrate, near, terms } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { f, nonZero, operand, ratio, showRatio, steps, tex } from './notation';
 
-const polynomial = calculation({
+const polynomial = numeric({
   id: 'math1-10-polynomial',
   chapterId: 'math1-10',
   difficulty: 'easy',
@@ -20,6 +20,7 @@ const polynomial = calculation({
       3 * a * (to ** 2 - from ** 2) + 2 * b * (to - from),
       6 * a * (to - from),
       -answer,
+      3 * a * (to ** 3 - from ** 3) + 2 * b * (to ** 2 - from ** 2),
     ];
   },
   holds: ({ a, b, from, to }, value) =>
@@ -45,7 +46,7 @@ const polynomial = calculation({
   },
 });
 
-const enclosedArea = calculation({
+const enclosedArea = numeric({
   id: 'math1-10-enclosed-area',
   chapterId: 'math1-10',
   difficulty: 'hard',
@@ -54,7 +55,7 @@ const enclosedArea = calculation({
     return { a: random.int(1, 3), p, q: p + random.int(1, 6) };
   },
   answer: ({ a, p, q }) => (a * (q - p) ** 3) / 6,
-  slips: (_, area) => [2 * area, area / 2, 3 * area, 1.5 * area],
+  slips: (_, area) => [2 * area, area / 2, 3 * area, 1.5 * area, area / 3, area / 4],
   holds: ({ a, p, q }, area) =>
     near(
       integrate((x) => a * (p + q) * x - a * p * q - a * x * x, p, q),

@@ -1,7 +1,7 @@
 import type { Random } from '@medha/core/random';
 
-import { calculation } from '../kit/calculation';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { f, point, range, steps, tex, type Point } from './notation';
 
 /** The lines x + y = total and x + ky = weighted cross at (x, y). The objective is ax + by. */
@@ -48,16 +48,20 @@ function optimum(goal: 'maximum' | 'minimum'): Template {
   const most = goal === 'maximum';
   const best = most ? Math.max : Math.min;
   const corners = (given: Programme): Point[] => crossings(given)[most ? 'inner' : 'outer'];
-  return calculation({
+  return numeric({
     id: `math2-02-${goal}`,
     chapterId: 'math2-02',
     difficulty: most ? 'medium' : 'hard',
     pick: pickProgramme,
     answer: (given) => best(...corners(given).map((corner) => valueAt(given, corner))),
     slips: (given) =>
-      [...corners(given), ...crossings(given)[most ? 'outer' : 'inner']].map((it) =>
-        valueAt(given, it),
-      ),
+      [
+        ...corners(given),
+        ...crossings(given)[most ? 'outer' : 'inner'],
+        [given.y, given.x] as const,
+        [given.weighted, given.total] as const,
+        [given.x, 0] as const,
+      ].map((it) => valueAt(given, it)),
     // Every corner has whole coordinates, so a search of the grid finds the optimum.
     holds(given, value) {
       const allowed = (side: number, limit: number): boolean =>

@@ -1,6 +1,6 @@
-import { calculation } from '../kit/calculation';
 import { terms } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { choose, f, nonZero, operand, range, showRatio, steps } from './notation';
 
 /** The coefficients of (1 + kx)^n, by multiplying out. */
@@ -9,7 +9,7 @@ const expand = (k: number, n: number): number[] =>
 
 const power = (exponent: number): string => (exponent === 1 ? 'x' : `x^{${exponent}}`);
 
-const coefficient = calculation({
+const coefficient = numeric({
   id: 'math2-05-coefficient',
   chapterId: 'math2-05',
   difficulty: 'easy',
@@ -27,6 +27,9 @@ const coefficient = calculation({
     k < 0 ? -answer : choose(n, r),
     choose(n, r - 1) * k ** (r - 1),
     choose(n, r + 1) * k ** r,
+    choose(n, r + 1) * k ** (r + 1),
+    answer * k,
+    answer * r,
   ],
   holds: ({ k, n, r }, value) => expand(k, n)[r] === value,
   show: showRatio,
@@ -50,7 +53,7 @@ const coefficient = calculation({
   },
 });
 
-const constantTerm = calculation({
+const constantTerm = numeric({
   id: 'math2-05-constant-term',
   chapterId: 'math2-05',
   difficulty: 'hard',
@@ -71,6 +74,7 @@ const constantTerm = calculation({
     choose(n, r) * k ** (n - r),
     choose(n, r + 1) * k ** (r + 1),
     -choose(n, r - 1) * k ** (r - 1),
+    2 * answer,
   ],
   holds: ({ p, q, n, k }, value) => expand(k, n).find((_, at) => p * (n - at) === q * at) === value,
   show: showRatio,

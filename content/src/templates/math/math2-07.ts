@@ -1,11 +1,11 @@
-import { calculation } from '../kit/calculation';
 import { near } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { f, ratio, steps, tex } from './notation';
 
 const arctan = (value: number): string => tex`\tan^{-1}${ratio(value)}`;
 
-const arctanSum = calculation({
+const arctanSum = numeric({
   id: 'math2-07-arctan-sum',
   chapterId: 'math2-07',
   difficulty: 'medium',
@@ -19,6 +19,10 @@ const arctanSum = calculation({
     x + sign * y,
     1 / answer,
     (x - sign * y) / (1 + sign * x * y),
+    x * y,
+    (x - sign * y) / (1 - sign * x * y),
+    (1 + sign * x * y) / (x + sign * y),
+    2 * answer,
   ],
   holds: ({ x, y, sign }, value) => near(Math.atan(x) + sign * Math.atan(y), Math.atan(value)),
   show: (value) => f`${arctan(value)}`,
@@ -41,7 +45,7 @@ const arctanSum = calculation({
   },
 });
 
-const squaredRatios = calculation({
+const squaredRatios = numeric({
   id: 'math2-07-squared-ratios',
   chapterId: 'math2-07',
   difficulty: 'medium',
@@ -56,6 +60,9 @@ const squaredRatios = calculation({
     a * a + b * b + (secant ? -2 : 2),
     a * a + b * b + (secant ? 1 : -1),
     a + b,
+    (a + b) ** 2,
+    a * a + b * b + (secant ? 4 : -4),
+    a * a + b * b + (secant ? 3 : -3),
   ],
   holds: ({ a, b, secant }, value) =>
     near(

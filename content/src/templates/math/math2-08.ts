@@ -1,6 +1,7 @@
 import { calculation } from '../kit/calculation';
 import { near, terms } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { f, radians, steps, surd } from './notation';
 
 const TWICE_COSINE: Record<number, number> = { 60: 1, 90: 0, 120: -1 };
@@ -42,7 +43,7 @@ const resultant = calculation({
   },
 });
 
-const parallelForces = calculation({
+const parallelForces = numeric({
   id: 'math2-08-parallel-forces',
   chapterId: 'math2-08',
   difficulty: 'medium',
@@ -61,6 +62,8 @@ const parallelForces = calculation({
       (q * length) / p,
       length / total,
       length,
+      (2 * q * length) / total,
+      (q * length) / (2 * total),
     ].filter(Number.isInteger),
   // The two moments about the resultant's point cancel.
   holds: ({ p, q, like, length }, x) => p * x === q * (like ? length - x : length + x),

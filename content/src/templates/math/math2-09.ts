@@ -1,17 +1,24 @@
-import { calculation } from '../kit/calculation';
 import { integrate, near, num } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { f, range, steps } from './notation';
 
 const G = 10;
 
-const nthSecond = calculation({
+const nthSecond = numeric({
   id: 'math2-09-nth-second',
   chapterId: 'math2-09',
   difficulty: 'easy',
   pick: (random) => ({ u: random.int(2, 15), a: 2 * random.int(1, 4), t: random.int(4, 10) }),
   answer: ({ u, a, t }) => u + (a * (2 * t - 1)) / 2,
-  slips: ({ u, a, t }, answer) => [u + a * t, answer + a, u * t + (a * t * t) / 2, answer - u],
+  slips: ({ u, a, t }, answer) => [
+    u + a * t,
+    answer + a,
+    u * t + (a * t * t) / 2,
+    answer - u,
+    u + a * (t - 1),
+    answer - a,
+  ],
   holds: ({ u, a, t }, value) =>
     near(
       integrate((time) => u + a * time, t - 1, t),
@@ -38,7 +45,7 @@ const nthSecond = calculation({
   }),
 });
 
-const projectile = calculation({
+const projectile = numeric({
   id: 'math2-09-projectile',
   chapterId: 'math2-09',
   difficulty: 'medium',
@@ -54,6 +61,8 @@ const projectile = calculation({
     answer / 2,
     (across * across) / (2 * G),
     4 * answer,
+    answer / 4,
+    (2 * up) / G,
   ],
   holds({ across, up, height }, value) {
     const rise = (time: number): number => integrate((t) => up - G * t, 0, time);

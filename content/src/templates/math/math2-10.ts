@@ -1,9 +1,9 @@
-import { calculation } from '../kit/calculation';
 import { near } from '../kit/numbers';
 import type { Template } from '../kit/template';
+import { numeric } from '../numeric';
 import { choose, f, range, ratio, showRatio, steps, sum, tex } from './notation';
 
-const twoBalls = calculation({
+const twoBalls = numeric({
   id: 'math2-10-two-balls',
   chapterId: 'math2-10',
   difficulty: 'medium',
@@ -22,6 +22,8 @@ const twoBalls = calculation({
       1 - answer,
       (red * white) / all ** 2,
       2 / all,
+      mixed ? answer / 4 : answer / 2,
+      1 / choose(all, 2),
     ];
   },
   holds({ red, white, mixed }, value) {
@@ -57,7 +59,7 @@ const twoBalls = calculation({
   },
 });
 
-const variance = calculation({
+const variance = numeric({
   id: 'math2-10-variance',
   chapterId: 'math2-10',
   difficulty: 'medium',
@@ -73,6 +75,8 @@ const variance = calculation({
     first + (gap * (count - 1)) / 2,
     answer / gap ** 2,
     2 * answer,
+    answer * gap,
+    answer / 2,
   ],
   holds({ first, gap, count }, value) {
     const data = range(0, count - 1).map((at) => first + at * gap);
