@@ -54,6 +54,7 @@ export function createPackStore(db: Db): PackStore {
     sizeCalculation: ({ gzipped }) => gzipped.length + 100,
     fetchMethod: (_key, _stale, { context: id }) => load(db, id),
   });
+  let lastExpired = new Map<string, string>();
 
   return {
     async get(id) {
@@ -62,8 +63,17 @@ export function createPackStore(db: Db): PackStore {
       return pack && pack.gzipped.length > 0 ? pack : undefined;
     },
     async buildExpired(stopping) {
-      const expired = await db.select({ id: packs.id }).from(packs).where(isNull(packs.gzipped));
-      for (const { id } of expired) if (!stopping.aborted) await load(db, id);
+      const expired = await db
+        .select({ id: packs.id, version: packs.version })
+        .from(packs)
+        .where(isNull(packs.gzipped));
+      const before = lastExpired;
+      lastExpired = new Map(expired.map(({ id, version }) => [id, version]));
+      for (const { id, version } of expired) {
+        // A pack that keeps changing, as during an import, waits until it has settled.
+        const isSettled = (before.get(id) ?? version) === version;
+        if (isSettled && !stopping.aborted) await load(db, id);
+      }
       if (expired.length > 0) await bumpCounter(db, 'catalog');
     },
   };
