@@ -60,7 +60,7 @@ interface SaveBarProps {
 }
 
 /** The save button, under whatever stopped the last save. */
-export function SaveBar({ status, saveLabel, beside }: SaveBarProps): ReactElement {
+function SaveBar({ status, saveLabel, beside }: SaveBarProps): ReactElement {
   const { t, failure } = useLocale();
   const { errors, isSubmitting } = useFormState();
   const faulty = Object.keys(errors).map((field) => t(`editorField.${field}` as PhraseKey));
