@@ -16,6 +16,14 @@ program
   });
 
 program
+  .command('demo')
+  .description('serve a demo with fictional papers, from ./data-demo')
+  .option('--port <port>', 'its own port keeps its browser storage apart', '3001')
+  .action(async (options: { port: string }) => {
+    await (await import('../demo/demo')).runDemo(options);
+  });
+
+program
   .command('import <file>')
   .description('add the questions of a CSV, TSV, .xlsx, .docx, text or exported file to the bank')
   .option('--dry-run', 'only show how the file reads; needs no database')

@@ -1,10 +1,15 @@
 import type { Settings } from '../config/settings';
+import type { Db } from '../db/database';
 import { startServer, type RunningServer } from '../server';
 import { openWithStarterBank } from './environment';
 
 /** Serves until SIGINT or SIGTERM, then finishes the work in hand. */
-export async function serve(settings: Settings): Promise<RunningServer> {
+export async function serve(
+  settings: Settings,
+  prepare?: (db: Db) => Promise<void>,
+): Promise<RunningServer> {
   const database = await openWithStarterBank(settings);
+  await prepare?.(database.db);
   const server = await startServer(settings, database).catch(async (error) => {
     await database.close();
     if (error.code !== 'EADDRINUSE') throw error;
