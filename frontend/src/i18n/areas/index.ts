@@ -1,4 +1,5 @@
 export { account } from './account';
+export { bank } from './bank';
 export { bookmarks } from './bookmarks';
 export { boot } from './boot';
 export { common } from './common';
