@@ -274,8 +274,7 @@ CREATE TABLE "entries" (
 	"submitted_at" bigint NOT NULL,
 	"ranked" boolean NOT NULL,
 	"disqualified_for" text,
-	"delivered" boolean DEFAULT false NOT NULL,
-	CONSTRAINT "entries_tournament_id_seq_pk" PRIMARY KEY("tournament_id","seq")
+	"delivered" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "seats" (
@@ -286,7 +285,7 @@ CREATE TABLE "seats" (
 	"name" text NOT NULL,
 	"district" text,
 	"ranked" boolean NOT NULL,
-	CONSTRAINT "seats_user_id_tournament_id_pk" PRIMARY KEY("user_id","tournament_id")
+	CONSTRAINT "seats_tournament_id_user_id_pk" PRIMARY KEY("tournament_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "tournament_questions" (
@@ -362,7 +361,8 @@ CREATE INDEX "problem_reports_resolved_question_id_index" ON "problem_reports" U
 CREATE INDEX "problem_reports_question_id_index" ON "problem_reports" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "ai_sets_user_id_change_index" ON "ai_sets" USING btree ("user_id","change");--> statement-breakpoint
 CREATE INDEX "bookmarks_user_id_change_index" ON "bookmarks" USING btree ("user_id","change");--> statement-breakpoint
+CREATE UNIQUE INDEX "entries_tournament_id_seq_index" ON "entries" USING btree ("tournament_id","seq") WHERE "entries"."seq" > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "entries_user_id_tournament_id_index" ON "entries" USING btree ("user_id","tournament_id");--> statement-breakpoint
-CREATE INDEX "seats_tournament_id_index" ON "seats" USING btree ("tournament_id");--> statement-breakpoint
+CREATE INDEX "seats_user_id_index" ON "seats" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tournament_questions_question_id_index" ON "tournament_questions" USING btree ("question_id");--> statement-breakpoint
 CREATE INDEX "tournaments_start_at_index" ON "tournaments" USING btree ("start_at");

@@ -5,6 +5,7 @@ import { databaseNow, type Clock } from '../clock';
 import { selectRows, type Db } from '../db/database';
 import type { Entrant } from './ranking';
 import type { Sheet } from './sheets';
+import { inBoard } from './tables';
 
 export const BOARD_CHANNEL = 'boards';
 export const ENTRIES_PER_READ = 5000;
@@ -39,7 +40,7 @@ export async function readBoard(
           (select json_agg(json_build_array(
                     seq, user_id, name, district, score_hundredths, time_taken_ms, submitted_at, ranked))
            from entries
-           where tournament_id = ${tournamentId}
+           where ${inBoard(tournamentId)}
              and seq > ${cursor} and seq <= ${cursor + ENTRIES_PER_READ}) as tuples
         from boards where tournament_id = ${tournamentId}`,
   );

@@ -135,7 +135,7 @@ export function candidateRoutes(api: Api, services: Services, rooms: Rooms): voi
         ...edition.ranking.standingOf(user.id)!,
         submittedAt: new Date(entry.submittedAt).toISOString(),
         disqualifiedFor: entry.disqualifiedFor,
-        answers: unpackAnswers(entry, [...edition.positions.keys()]),
+        answers: unpackAnswers(entry, edition.questionIds),
         correctShares: edition.released ? await edition.correctShares() : null,
       };
     },

@@ -13,6 +13,8 @@ export interface Entrant extends Rankable {
 type Order = OrderedSet<Entrant>;
 type Place = ReturnType<Order['begin']>;
 
+type Places = Record<'national' | 'district', Place>;
+
 const emptyOrder = (): Order => new OrderedSet<Entrant>([], byRank, true);
 const NOBODY = emptyOrder();
 
@@ -38,6 +40,7 @@ export class Ranking {
   private readonly national = emptyOrder();
   private readonly districts = new Map<string, Order>();
   private readonly byUser = new Map<string, Entrant>();
+  private readonly places = new Map<Entrant, Places>();
   private readonly bySeq: Entrant[] = [];
 
   add(entrant: Entrant): void {
@@ -59,6 +62,20 @@ export class Ranking {
     return this.order(district).size();
   }
 
+  /** Where a user's entry sits in each tree. Kept, since every push asks again. */
+  private placesOf(entrant: Entrant): Places {
+    let places = this.places.get(entrant);
+    if (!places) {
+      const { district } = entrant;
+      places = {
+        national: this.national.find(entrant),
+        district: this.order(district).find(entrant),
+      };
+      this.places.set(entrant, places);
+    }
+    return places;
+  }
+
   has(userId: string): boolean {
     return this.byUser.has(userId);
   }
@@ -67,14 +84,15 @@ export class Ranking {
     const entrant = this.byUser.get(userId);
     if (!entrant) return null;
     const { seq, score, timeTakenMs, district, ranked } = entrant;
+    const places = ranked ? this.placesOf(entrant) : undefined;
     return {
       seq,
       score: fromHundredths(score),
       timeTakenMs,
-      rank: ranked ? this.national.find(entrant).index + 1 : null,
+      rank: places ? places.national.index + 1 : null,
       entrants: this.national.size(),
       district,
-      districtRank: ranked && district ? this.order(district).find(entrant).index + 1 : null,
+      districtRank: places && district ? places.district.index + 1 : null,
       districtEntrants: district ? this.entrants(district) : 0,
     };
   }
@@ -89,8 +107,8 @@ export class Ranking {
 
   around(userId: string, district: string | null, eachSide: number): LeaderboardRow[] {
     const entrant = this.byUser.get(userId);
-    const place = entrant && this.order(district).find(entrant);
-    if (!place?.isAccessible()) return [];
+    if (!entrant?.ranked || (district && district !== entrant.district)) return [];
+    const place = this.placesOf(entrant)[district ? 'district' : 'national'].copy();
     const above = Math.min(eachSide, place.index);
     for (let step = 0; step < above; step++) place.pre();
     return rowsFrom(place, above + 1 + eachSide);

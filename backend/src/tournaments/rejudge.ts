@@ -14,6 +14,7 @@ import { grade, keyOf, markingOf, SKIPPED } from './sheets';
 import {
   boards,
   entries,
+  inBoard,
   seats,
   tournamentQuestions,
   tournaments,
@@ -48,7 +49,7 @@ async function changeKey(
     .set({
       scoreHundredths: sql`${entries.scoreHundredths} + (${sql.param(gains)}::int[])[${choice}::int + 1]`,
     })
-    .where(and(eq(entries.tournamentId, tournament.id), ne(choice, SKIPPED)));
+    .where(and(inBoard(tournament.id), ne(choice, SKIPPED)));
 }
 
 export const STAYS_SEALED = 'This question stays sealed until its tournament is over';
@@ -124,7 +125,7 @@ export async function disqualify(
   const changed = await tx
     .update(entries)
     .set({ ranked: false, disqualifiedFor: reason })
-    .where(and(eq(entries.tournamentId, tournamentId), eq(entries.seq, seq)))
+    .where(and(inBoard(tournamentId), eq(entries.seq, seq)))
     .returning({ seq: entries.seq });
   if (changed.length === 0) throw Problem.notFound('entry');
 }

@@ -13,6 +13,8 @@ import { refusal, submitEntry, type Caller } from './submit';
 import { nextUpdate, pushUpdates, type Watcher } from './watchers';
 
 const PUSH_EVERY_MS = 1000;
+/** In a burst a push is stale before it arrives, so it waits this long for the submits in hand. */
+const PUSH_PATIENCE_MS = 600;
 const EVENTS_PER_WINDOW = 60;
 const WINDOW_MS = 10_000;
 const FLUSH_MS = 100;
@@ -122,7 +124,11 @@ export function openSockets(api: Api, services: Services, rooms: Rooms): Tournam
     socket.on('disconnect', () => watchers.delete(socket));
   });
 
-  chores.every(PUSH_EVERY_MS, () => pushUpdates(watchers.values(), rooms));
+  chores.every(PUSH_EVERY_MS, async () => {
+    const latest = performance.now() + PUSH_PATIENCE_MS;
+    while (inHand.size > 0 && performance.now() < latest) await sleep(FLUSH_MS);
+    await pushUpdates(watchers.values(), rooms);
+  });
 
   api.addHook('preClose', async () => {
     closing = true;

@@ -33,13 +33,15 @@ export async function submitEntry(
   if (!room?.edition) room = (await rooms.open(id))?.room;
   if (!room?.edition) return refusal('not-found');
 
-  const { ranking, positions, tournament } = room.edition;
+  const { ranking, tournament } = room.edition;
   // Checked against the paper only once it has begun, or the error would tell what is in it.
   if (receivedAt < tournament.startAt.getTime()) return refusal('not-joined');
   if (ranking.has(userId))
     return (await room.catchUp())!.ranking.standingOf(userId) ?? refusal('signed-out');
-  const sheet = packAnswers(answers, positions);
+  const sheet = packAnswers(answers, room.edition);
   if (typeof sheet === 'string') return refusal('invalid', sheet);
+  // Held until the commit, a burst's answers would outlive the young heap and be costly to collect.
+  (answers as unknown[]).length = 0;
 
   const edition = await room.commit({ userId, tokenHash, receivedAt, ...sheet });
   const standing = edition.ranking.standingOf(userId);

@@ -1,7 +1,7 @@
 import type { Track } from '@medha/core/bank/exams';
 import type { TournamentType } from '@medha/core/tournaments/rules';
 import type { Tournament, TournamentNotice } from '@medha/core/tournaments/wire';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -87,8 +87,8 @@ export const seats = pgTable(
     ranked: boolean().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.userId, table.tournamentId] }),
-    index().on(table.tournamentId),
+    primaryKey({ columns: [table.tournamentId, table.userId] }),
+    index().on(table.userId),
   ],
 );
 
@@ -104,7 +104,7 @@ export const entries = pgTable(
     district: text(),
     /** One character a question: see `sheets.ts`. */
     choices: text().notNull(),
-    /** Milliseconds on each question, separated by commas. */
+    /** The time on each question: see `sheets.ts`. */
     times: text().notNull(),
     scoreHundredths: integer().notNull(),
     timeTakenMs: integer().notNull(),
@@ -112,15 +112,20 @@ export const entries = pgTable(
     ranked: boolean().notNull(),
     disqualifiedFor: text(),
     /** Whether the entrant's history has its attempt yet. */
-    delivered: boolean()
-      .notNull()
-      .default(sql`false`),
+    delivered: boolean().notNull().default(false),
   },
   (table) => [
-    primaryKey({ columns: [table.tournamentId, table.seq] }),
+    // Partial, so that only `inBoard` can use it. A new tournament looks empty to the planner, which
+    // would otherwise find one user's entry by scanning this index, once for every request.
+    uniqueIndex()
+      .on(table.tournamentId, table.seq)
+      .where(sql`${table.seq} > 0`),
     uniqueIndex().on(table.userId, table.tournamentId),
   ],
 );
+
+export const inBoard = (tournamentId: string): SQL =>
+  sql`${entries.tournamentId} = ${tournamentId} and ${entries.seq} > 0`;
 
 /** Scheduled tournaments that lack fresh questions, for editors to see. */
 export const unfilledTournaments = pgTable('unfilled_tournaments', {

@@ -58,7 +58,10 @@ test('a packed sheet keeps every answer and scores as the phone does', () => {
         timeMs,
       }));
       const positions = new Map(answers.map(({ questionId }, at) => [questionId, at]));
-      const sheet = packAnswers(answers.toReversed(), positions);
+      const sheet = packAnswers(answers.toReversed(), {
+        positions,
+        questionIds: [...positions.keys()],
+      });
       expect(unpackAnswers(sheet, [...positions.keys()])).toEqual(answers);
       expect(grade(sheet.choices, items.map(({ key }) => key).join(''), marking)).toBe(
         scoreHundredths(tallyOf(items.map(({ chosen, key }) => verdictOf(chosen, key))), marking),
