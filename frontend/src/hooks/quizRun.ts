@@ -8,6 +8,7 @@ import type { AnswerEdit } from '@/db/attempts/write';
 import type { Database } from '@/db/database';
 import { failureOf } from '@/lib/failure';
 import type { AppFailure } from '@/lib/failure';
+import { deadlineOnPhone } from '@/lib/serverClock';
 
 import { withDatabase } from './useLocalQuery';
 
@@ -63,7 +64,7 @@ export function createQuizRun(owner: string, attemptId: string): QuizRun {
   /** Adds the time since the last call to the open question. Reading a solution is not counted. */
   function bookTime({ attempt, items }: QuizSession): void {
     if (shownSince === null) return;
-    const now = Math.min(Date.now(), attempt.deadline ?? Infinity);
+    const now = Math.min(Date.now(), deadlineOnPhone(attempt));
     const item = items[attempt.position];
     if (item?.verdict === null && now > shownSince) {
       edit(attempt.position, { timeMs: item.timeMs + now - shownSince });
@@ -101,8 +102,7 @@ export function createQuizRun(owner: string, attemptId: string): QuizRun {
     return finishing ?? Promise.resolve();
   }
 
-  const isOverdue = ({ attempt }: QuizSession): boolean =>
-    Date.now() >= (attempt.deadline ?? Infinity);
+  const isOverdue = ({ attempt }: QuizSession): boolean => Date.now() >= deadlineOnPhone(attempt);
 
   /** Applies a change to a question, unless the quiz is over. */
   function act(position: number, change: (session: QuizSession) => void): void {

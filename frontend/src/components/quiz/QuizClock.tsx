@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Text } from '@/components/ui';
+import type { AttemptSummary } from '@/db/attempts/types';
 import { useNow } from '@/hooks/useNow';
 import { useLocale } from '@/i18n';
+import { deadlineOnPhone } from '@/lib/serverClock';
 
 const HURRY_MS = 60_000;
 
 /** The only part of the Player that is drawn again as time passes. */
-export function QuizClock({ deadline }: { deadline: number }): ReactElement {
+export function QuizClock({ attempt }: { attempt: AttemptSummary }): ReactElement {
   const { t, format } = useLocale();
-  const left = deadline - useNow();
+  const left = deadlineOnPhone(attempt) - useNow();
   const color = left <= HURRY_MS ? 'wrong' : 'brand';
   return (
     <Row

@@ -89,7 +89,7 @@ export function RunningQuiz({ session, controls, notice }: RunningQuizProps): Re
             {deadline === null ? (
               <Text variant="heading">{t(`quiz.${attempt.kind}`)}</Text>
             ) : (
-              <QuizClock deadline={deadline} />
+              <QuizClock attempt={session.attempt} />
             )}
           </Column>
           <IconButton icon={LayoutGrid} label={t('quiz.grid')} onPress={() => setSheet('grid')} />

@@ -18,4 +18,5 @@ export { report } from './report';
 export { result } from './result';
 export { settings } from './settings';
 export { time } from './time';
+export { tournament } from './tournament';
 export { track } from './track';

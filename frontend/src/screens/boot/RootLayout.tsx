@@ -12,6 +12,7 @@ import { useFirstLaunchGuard } from '@/hooks/useFirstLaunch';
 import { keepAppOffline } from '@/lib/offlineCopy';
 import { useColors } from '@/theme';
 import { FONT_FILES } from '@/theme/fontFiles';
+import { useDelivery } from '@/tournaments/useDelivery';
 
 import { Splash, StorageFailureScreen } from './BootScreens';
 
@@ -22,6 +23,7 @@ maybeCompleteAuthSession();
 function App(): ReactElement {
   const colors = useColors();
   useFirstLaunchGuard();
+  useDelivery();
   useEffect(() => {
     SplashScreen.hide();
     keepAppOffline();

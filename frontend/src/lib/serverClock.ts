@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+import type { AttemptSummary } from '../db/attempts/types';
+
+/** How far the server's clock is ahead of the phone's. */
+export const clockStore = create(() => ({ offsetMs: 0 }));
+
+export const serverNow = (): number => Date.now() + clockStore.getState().offsetMs;
+
+/** A tournament's deadline is stored in the server's time; any other is in the phone's. */
+export const deadlineOnPhone = ({ kind, deadline }: AttemptSummary): number =>
+  (deadline ?? Infinity) - (kind === 'tournament' ? clockStore.getState().offsetMs : 0);
