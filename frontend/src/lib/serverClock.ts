@@ -1,6 +1,9 @@
 import { create } from 'zustand';
 
-import type { AttemptSummary } from '../db/attempts/types';
+interface Timed {
+  kind: string;
+  deadline: number | null;
+}
 
 /** How far the server's clock is ahead of the phone's. */
 export const clockStore = create(() => ({ offsetMs: 0 }));
@@ -8,5 +11,5 @@ export const clockStore = create(() => ({ offsetMs: 0 }));
 export const serverNow = (): number => Date.now() + clockStore.getState().offsetMs;
 
 /** A tournament's deadline is stored in the server's time; any other is in the phone's. */
-export const deadlineOnPhone = ({ kind, deadline }: AttemptSummary): number =>
+export const deadlineOnPhone = ({ kind, deadline }: Timed): number =>
   (deadline ?? Infinity) - (kind === 'tournament' ? clockStore.getState().offsetMs : 0);

@@ -14,6 +14,7 @@ import { ContinueCard } from '@/components/quiz/ContinueCard';
 import { Card, Column, IconButton, ListRow, Screen, Section } from '@/components/ui';
 import { useUser } from '@/hooks/useAccount';
 import { useProgress } from '@/hooks/useProgress';
+import { NextTournamentCard } from '@/components/tournaments/TournamentCard';
 import { useLocale } from '@/i18n';
 import { space } from '@/theme';
 
@@ -52,6 +53,7 @@ export function HomeScreen(): ReactElement {
           </Card>
         }
       />
+      <NextTournamentCard />
       <SyncLine />
       <RevisionLinks />
       {week && <WeeklyCard week={week} />}

@@ -39,7 +39,10 @@ function BoardRow({ row, own }: { row: LeaderboardRow; own: boolean }): ReactEle
         <Column grow gap="none">
           <Text bold>{own ? t('tournament.you') : (row.name ?? t('tournament.deleted'))}</Text>
           <Text variant="small" color="secondary">
-            {[row.district && districtName(row.district as District, language), format.duration(row.timeTakenMs)]
+            {[
+              row.district && districtName(row.district as District, language),
+              format.duration(row.timeTakenMs),
+            ]
               .filter(Boolean)
               .join(' · ')}
           </Text>
