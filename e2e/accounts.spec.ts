@@ -73,6 +73,13 @@ test('check 8: a quiz done offline uploads once on reconnecting', async ({
   await open(app, 'practice');
   await expect(mistakeBank(app, 1)).toBeVisible();
   expect(await listed(user, 'attempts')).toMatchObject([{ correct: 2, wrong: 1, skipped: 7 }]);
+  await open(app, 'progress');
+  await expect(app.getByRole('group', { name: 'Questions: 3' })).toBeVisible();
+  await expect(app.getByTestId('subject-bars')).toContainText('2/3');
+  expect((await user.call('GET', '/reports/weekly')).body).toMatchObject({
+    answered: 3,
+    correct: 2,
+  });
 });
 
 test('a shared phone keeps each account’s work apart until its owner returns', async ({

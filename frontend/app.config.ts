@@ -30,6 +30,7 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     'expo-sqlite',
+    '@config-plugins/react-native-pdf',
   ],
   experiments: { baseUrl: '/app', typedRoutes: true },
 };

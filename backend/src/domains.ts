@@ -1,7 +1,9 @@
 import { accountRoutes } from './accounts/routes';
 import { attemptRoutes } from './attempts/routes';
 import { bankRoutes } from './bank/routes';
+import { bookRoutes } from './books/routes';
 import { editorRoutes } from './editor/routes';
+import { generatorRoutes } from './generator/routes';
 import type { Api } from './http/api';
 import { systemRoutes } from './http/systemRoutes';
 import { reportRoutes } from './reports/routes';
@@ -16,6 +18,8 @@ export const domains: ((api: Api, services: Services) => void | Promise<void>)[]
   accountRoutes,
   attemptRoutes,
   syncRoutes,
+  generatorRoutes,
+  bookRoutes,
   tournamentRoutes,
   editorRoutes,
   reportRoutes,

@@ -1,4 +1,5 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
@@ -10,6 +11,16 @@ import { expo } from './expo.mjs';
 const OUT = 'dist';
 const COMPRESSIBLE = /\.(m?js|css|html|json|wasm|ttf|svg)$/;
 
+const require = createRequire(import.meta.url);
+const pdfReader = require('../src/lib/pdfReaderFiles.json');
+
+async function copyPdfReader() {
+  const { version } = require('pdfjs-dist/package.json');
+  for (const file of pdfReader.files) {
+    await cp(require.resolve(`pdfjs-dist/${file}`), join(OUT, 'pdfjs', version, file));
+  }
+}
+
 async function writeServiceWorker() {
   const { warnings } = await generateSW({
     globDirectory: OUT,
@@ -18,6 +29,11 @@ async function writeServiceWorker() {
       'manifest.json',
       'icon-192.png',
       'favicon.ico',
+    ],
+    // Only someone who downloads a book pays for its reader.
+    globIgnores: ['pdfjs/**'],
+    runtimeCaching: [
+      { urlPattern: /\/pdfjs\//, handler: 'CacheFirst', options: { cacheName: pdfReader.cache } },
     ],
     swDest: join(OUT, 'sw.js'),
     navigateFallback: 'index.html',
@@ -40,6 +56,7 @@ async function precompress(path) {
 }
 
 expo(`export -p web --output-dir ${OUT} ${process.argv.slice(2).join(' ')}`);
+await copyPdfReader();
 await writeServiceWorker();
 const files = await readdir(OUT, { recursive: true });
 await Promise.all(

@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 
 import { readBank } from '@medha/content/bank';
+import { readStarterBooks } from '@medha/content/books';
 
+import { loadStarterBooks } from '../books/starter';
 import { readSettings, type Settings } from '../config/settings';
 import { openDatabase, type Database } from '../db/database';
 import { paths } from '../paths';
@@ -16,5 +18,6 @@ export function settingsFromEnvironment(): Settings {
 export async function openWithStarterBank(settings: Settings): Promise<Database> {
   const database = await openDatabase(settings);
   await loadStarterBank(database.db, readBank(paths.content));
+  await loadStarterBooks(database.db, readStarterBooks(paths.content));
   return database;
 }

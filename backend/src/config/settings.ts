@@ -1,3 +1,4 @@
+import { GENERATOR_LIMITS } from '@medha/core/generator/wire';
 import * as z from 'zod';
 
 const list = <T>(item: z.ZodType<T, string>): z.ZodType<T[]> =>
@@ -31,6 +32,12 @@ const schema = z
     GOOGLE_KEYS_URL: address(/^https?$/, GOOGLE_KEYS).default(GOOGLE_KEYS),
     AI_BASE_URL: address(/^https?$/, 'http://127.0.0.1:8080/v1'),
     AI_MODEL: z.string().optional(),
+    AI_TIMEOUT_SECONDS: z.coerce
+      .number()
+      .int()
+      .min(1)
+      .max(GENERATOR_LIMITS.longestWaitSeconds)
+      .default(180),
     AUTO_TOURNAMENTS: z.stringbool('must be on or off').default(true),
     TRUSTED_PROXIES: list(
       z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges'),

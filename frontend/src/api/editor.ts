@@ -30,8 +30,10 @@ export const editorApi = {
       if (failureOf(error).kind !== 'conflict') throw error;
       return save('questions', body, { id, revision: 1 });
     }),
-  remove: (collection: 'questions' | 'tips', { id, revision }: Wire.Saved): Promise<unknown> =>
-    http.delete(`/editor/${collection}/${id}`, { params: { revision } }),
+  remove: (
+    collection: 'questions' | 'tips' | 'books',
+    { id, revision }: Wire.Saved,
+  ): Promise<unknown> => http.delete(`/editor/${collection}/${id}`, { params: { revision } }),
 
   summary: (): Promise<Wire.EditorSummary> => get('/editor/summary'),
   syllabus: (): Promise<Wire.Syllabus> => get('/editor/syllabus'),

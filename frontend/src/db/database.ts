@@ -25,6 +25,7 @@ export type Topic =
   | 'history'
   | 'bookmarks'
   | 'aiSets'
+  | 'books'
   | 'outbox'
   /** The outbox has something new to send. */
   | 'queued';

@@ -44,6 +44,8 @@ CREATE TABLE pack_questions (
   PRIMARY KEY (pack_id, position)
 ) WITHOUT ROWID;
 CREATE INDEX pack_questions_by_question ON pack_questions (question_id);
+
+CREATE TABLE books (id TEXT PRIMARY KEY, record TEXT NOT NULL, page INTEGER NOT NULL DEFAULT 1);
 `;
 
 /** Records belong to an owner: 'guest' or an account's id. Times are epoch milliseconds. */

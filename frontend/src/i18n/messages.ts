@@ -50,6 +50,18 @@ export const BANGLA_MESSAGES: Record<string, string> = {
   'Only sealed or published questions can be picked': 'শুধু সিলমোহর করা বা প্রকাশিত প্রশ্ন নেওয়া যায়',
   'A sealed question is already in another tournament': 'একটি সিলমোহর করা প্রশ্ন অন্য টুর্নামেন্টে আছে',
   'Only a tournament that has not started can be changed': 'শুরু হয়নি এমন টুর্নামেন্টই শুধু বদলানো যায়',
+  "You have made today's 3 sets. Try again tomorrow":
+    'আজকের ৩টি সেট বানানো হয়ে গেছে। আগামীকাল আবার চেষ্টা করুন',
+  "Couldn't create questions, try again": 'প্রশ্ন তৈরি করা যায়নি, আবার চেষ্টা করুন',
+  'The generator is busy. Try again in a few minutes':
+    'এখন অনেকে প্রশ্ন বানাচ্ছেন। কয়েক মিনিট পরে চেষ্টা করুন',
+  'The templates cannot make that many new questions for this chapter. Choose fewer, or another chapter':
+    'এই অধ্যায়ের টেমপ্লেট থেকে এতগুলো নতুন প্রশ্ন হয় না। সংখ্যা কমান, বা অন্য অধ্যায় বেছে নিন',
+  'A book may be at most 50 MB': 'একটি বই সর্বোচ্চ ৫০ মেগাবাইটের হতে পারে',
+  'Choose a PDF': 'একটি PDF বেছে নিন',
+  'This file is not a PDF': 'ফাইলটি PDF নয়',
+  'This PDF is cut short. Save or download it again':
+    'PDF ফাইলটি অসম্পূর্ণ। আবার সংরক্ষণ বা ডাউনলোড করুন',
   'Fill this in': 'এটি পূরণ করুন',
   'This is too long': 'লেখাটি বেশি বড় হয়ে গেছে',
   'Put formulas between $ signs': 'সূত্র দুটি $ চিহ্নের মাঝে লিখুন',

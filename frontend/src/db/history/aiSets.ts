@@ -1,6 +1,6 @@
 import type { SyncedAiSet } from '@medha/core/sync/records';
 
-import type { Transaction } from '../database';
+import type { Reader, Transaction } from '../database';
 
 export async function storeAiSets(
   tx: Transaction,
@@ -14,4 +14,13 @@ export async function storeAiSets(
     'ON CONFLICT DO NOTHING',
   );
   tx.changed('aiSets');
+}
+
+/** Newest first. */
+export async function listAiSets(db: Reader, owner: string): Promise<SyncedAiSet[]> {
+  const rows = await db.all<{ record: string }>(
+    `SELECT record FROM ai_sets WHERE owner = ? ORDER BY record->>'createdAt' DESC`,
+    owner,
+  );
+  return rows.map(({ record }) => JSON.parse(record) as SyncedAiSet);
 }

@@ -10,6 +10,7 @@ export const editorField = {
   shortcut: ['শর্টকাট', 'Shortcut'],
   credit: ['লেখক বা উৎস', 'Credit'],
   en: ['ইংরেজি সংস্করণ', 'English version'],
+  file: ['ফাইল', 'File'],
   figureId: ['চিত্র', 'Figure'],
   subjectId: ['বিষয়', 'Subject'],
   chapterId: ['অধ্যায়', 'Chapter'],

@@ -1,11 +1,13 @@
 export { account } from './account';
 export { bank } from './bank';
 export { bookmarks } from './bookmarks';
+export { books } from './books';
 export { boot } from './boot';
 export { common } from './common';
 export { editor } from './editor';
 export { editorField } from './editorField';
 export { failure } from './failure';
+export { generator } from './generator';
 export { home } from './home';
 export { importing } from './importing';
 export { mistakes } from './mistakes';

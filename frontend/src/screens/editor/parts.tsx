@@ -25,7 +25,7 @@ export function DeleteButton({
   collection,
   record,
 }: {
-  collection: 'questions' | 'tips';
+  collection: 'questions' | 'tips' | 'books';
   record: Saved;
 }): ReactElement {
   const { t } = useLocale();

@@ -1,3 +1,5 @@
+export { BookFormScreen } from './books/BookFormScreen';
+export { BookListScreen } from './books/BookListScreen';
 export { HubScreen } from './HubScreen';
 export { ImportJobScreen } from './import/ImportJobScreen';
 export { ImportScreen } from './import/ImportScreen';

@@ -1,0 +1,3 @@
+import { lazyEditorScreen } from '@/screens/editor/lazyEditorScreen';
+
+export default lazyEditorScreen('BookFormScreen');
