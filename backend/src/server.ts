@@ -13,6 +13,7 @@ import { createChores } from './chores';
 import { systemClock, type Clock } from './clock';
 import type { Settings } from './config/settings';
 import type { Database } from './db/database';
+import { tidyEmbedded } from './db/upkeep';
 import { domains } from './domains';
 import { guardRoutes } from './http/access';
 import type { Api } from './http/api';
@@ -23,6 +24,7 @@ import type { Services } from './services';
 
 // Wide, since thousands of candidates share one carrier address. Tight limits go by account.
 const REQUESTS_PER_ADDRESS_PER_MINUTE = 120_000;
+const TIDY_EVERY_MS = 5 * 60 * 1000;
 const HOUR_MS = 60 * 60 * 1000;
 
 export interface RunningServer {
@@ -46,6 +48,7 @@ export async function startServer(
   });
   const chores = createChores(app.log);
   const services: Services = { settings, db, listen, clock, chores, log: app.log };
+  if (!settings.DATABASE_URL) chores.every(TIDY_EVERY_MS, () => tidyEmbedded(db));
   chores.every(HOUR_MS, () => dropLapsedAllowances(db, clock.now()));
 
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
