@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { FastifyBaseLogger } from 'fastify';
@@ -17,6 +18,8 @@ export interface Chores {
 export function createChores(log: FastifyBaseLogger): Chores {
   const stopper = new AbortController();
   const { signal } = stopper;
+  // Every chore listens to it, which Node would otherwise report as a leak.
+  setMaxListeners(0, signal);
   const waiting: [number, Chore][] = [];
   const running: Promise<void>[] = [];
 

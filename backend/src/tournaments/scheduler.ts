@@ -98,7 +98,10 @@ async function schedule(tx: Db, { counts, startAt, ...fixture }: Fixture): Promi
   await tx.delete(unfilledTournaments).where(eq(unfilledTournaments.id, fixture.id));
 }
 
+export const scheduleFixture = (db: Db, fixture: Fixture): Promise<void> =>
+  db.transaction((tx) => schedule(tx, fixture));
+
 export async function scheduleNext(db: Db, now: number): Promise<void> {
   await db.delete(unfilledTournaments).where(lte(unfilledTournaments.startAt, new Date(now)));
-  for (const fixture of nextFixtures(now)) await db.transaction((tx) => schedule(tx, fixture));
+  for (const fixture of nextFixtures(now)) await scheduleFixture(db, fixture);
 }
