@@ -1,3 +1,4 @@
+/// <reference path="./fileLock.d.ts" />
 import fs from 'node:fs';
 import path from 'node:path';
 
