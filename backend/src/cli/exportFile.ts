@@ -1,5 +1,3 @@
-import { createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -8,6 +6,7 @@ import { bankJson } from '../importing/exporting/bankJson';
 import { draftRows } from '../importing/exporting/draftSheet';
 import { spreadsheetOf } from '../importing/exporting/spreadsheet';
 import { openWithStarterBank, settingsFromEnvironment } from './environment';
+import { writeWhole } from './writeWhole';
 
 /** Writes the bank as JSON, to standard output if no file is named, or its drafts as a spreadsheet. */
 export async function exportFile(
@@ -28,11 +27,7 @@ export async function exportFile(
       ? await spreadsheetOf(await draftRows(db), sheet)
       : Readable.from(bankJson(db));
     if (!file) return await pipeline(content, process.stdout, { end: false });
-    // An export that fails must not destroy an earlier one of the same name.
-    const partial = `${file}.partial`;
-    await pipeline(content, createWriteStream(partial))
-      .then(() => rename(partial, file))
-      .finally(() => rm(partial, { force: true }));
+    await writeWhole(file, (output) => pipeline(content, output));
     console.log(`Wrote ${file}`);
   } finally {
     await close();

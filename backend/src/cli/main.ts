@@ -1,6 +1,7 @@
 import { ANSWER_STYLES } from '@medha/core/importing/problems';
 import { Option, program } from 'commander';
 
+import { loggable } from '../http/problem';
 import type { ImportOptions } from './importOptions';
 
 // Each command loads only what it needs, so that a dry run does not wait for the server's code.
@@ -50,7 +51,17 @@ program
     await (await import('./exportFile')).exportFile(file, options);
   });
 
+program
+  .command('backup <file>')
+  .description('write the whole database to one file')
+  .action(async (file: string) => (await import('./backupFile')).backUpToFile(file));
+
+program
+  .command('restore <file>')
+  .description('fill a new database from a backup')
+  .action(async (file: string) => (await import('./backupFile')).restoreFromFile(file));
+
 await program.parseAsync().catch((error: Error) => {
-  console.error(error.message);
+  console.error((loggable(error) as Error).message);
   process.exit(1);
 });
