@@ -38,7 +38,6 @@ export function BookCard({ book, saved }: { book: GuideBook; saved?: SavedBook }
       {failure && <Notice tone="wrong" message={locale.failure(failure)} />}
       {saved && (
         <Button
-          compact
           label={saved.page > 1 ? t('books.readOn', { page: saved.page }) : t('books.read')}
           onPress={() => router.push(`/books/${book.id}`)}
         />
@@ -54,8 +53,7 @@ export function BookCard({ book, saved }: { book: GuideBook; saved?: SavedBook }
       ) : (
         book.version > (saved?.version ?? 0) && (
           <Button
-            compact
-            variant="soft"
+            variant={saved ? 'plain' : 'primary'}
             icon={Download}
             label={t(saved ? 'books.update' : 'books.download')}
             onPress={() => downloadBook(book, saved)}

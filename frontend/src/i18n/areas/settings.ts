@@ -2,7 +2,7 @@ import type { Phrases } from '../phrase';
 
 export const settings = {
   title: ['সেটিংস', 'Settings'],
-  signInHint: ['টুর্নামেন্ট, এআই প্রশ্ন ও সিঙ্কের জন্য', 'For tournaments, AI sets and sync'],
+  signInHint: ['টুর্নামেন্ট, এআই প্রশ্ন ও সিঙ্কের জন্য', 'Tournaments, AI sets, sync'],
   language: ['ভাষা', 'Language'],
   theme: ['থিম', 'Theme'],
   system: ['ফোনের মতো', 'System'],
@@ -12,7 +12,7 @@ export const settings = {
   sources: ['অফিসিয়াল ওয়েবসাইট', 'Official sources'],
   sourcesHint: ['বিজ্ঞপ্তি, তারিখ ও ফলাফল', 'Notices, dates and results'],
   credits: ['কৃতজ্ঞতা', 'Credits'],
-  creditsHint: ['প্রশ্ন কার লেখা; ফন্ট ও লাইব্রেরি', 'Who wrote the questions; fonts, libraries'],
+  creditsHint: ['প্রশ্ন কার লেখা; ফন্ট ও লাইব্রেরি', 'Questions, fonts and libraries'],
   content: ['প্রশ্ন ও বই', 'Questions and books'],
   contentCredits: [
     'শুরুর টিপস, মডেল টেস্ট ও সূত্রের বইগুলোও এআই মডেলের লেখা। মডেল টেস্ট বিগত বছরের প্রশ্ন নয়। সম্পাদকের যোগ করা প্রশ্নের উৎস দেওয়া থাকলে তা সমাধানের নিচে দেখা যায়।',
