@@ -16,6 +16,8 @@ const POSITION_IN_OPTION = anyOf(
   BRACKETED_LABEL,
   '[উও]পরের|উপরোক্ত|উপরিউক্ত|উপর্যুক্ত|নিচের|উভয়|দুটোই|দুটিই|তিনটিই',
   `সব ?(গুল|ক[’']?টি|কয়টি|ই)|সকলেই|^(সব|সকল)$|কোনো?\\s?টি?া?ই|কোনো?টি নয়`,
+  // Candidates expect i/ii/iii choices in their printed order.
+  '^i+, ii+ (ও|and) iii$',
   '\\b(above|below|both|neither|none|all of)\\b|^all\\b',
   '^(only )?[a-d]\\s*(,|&|\\+|and|or|ও|এবং)\\s*[a-d]\\b',
   `${OPTION_WORD}\\W+[a-d]\\b`,
