@@ -11,7 +11,7 @@ export interface ModelReply {
 
 export interface ModelServer {
   env: { AI_BASE_URL: string; AI_MODEL: string };
-  requests: { url?: string; authorization?: string; body: any }[];
+  requests: { url?: string; authorization?: string; body: unknown }[];
   reply: () => ModelReply | Promise<ModelReply>;
   close(): void;
 }

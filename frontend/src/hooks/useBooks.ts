@@ -2,9 +2,9 @@ import type { GuideBook } from '@medha/core/books/book';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { create } from 'zustand';
 
+import { fetchBookFile, removeBookFile } from '@/api/bookFiles';
 import { fetchBooks } from '@/api/books';
 import { forgetBook, recordBook, recordPage, savedBooks, type SavedBook } from '@/db/books';
-import { fetchBookFile, removeBookFile } from '@/lib/bookFiles';
 import { failureOf, type AppFailure } from '@/lib/failure';
 
 import { queryClient } from './queryClient';

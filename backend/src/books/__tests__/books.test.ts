@@ -29,7 +29,7 @@ async function send(method: string, path: string, body?: Buffer) {
     body: body && new Uint8Array(body),
     headers: { authorization: `Bearer ${editor.token}`, 'content-type': 'application/pdf' },
   });
-  return { status: response.status, body: (await response.json()) as any };
+  return { status: response.status, body: JSON.parse(await response.text()) };
 }
 
 test('a book comes back byte for byte, and only a different file makes a new version', async () => {

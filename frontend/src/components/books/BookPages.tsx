@@ -2,7 +2,7 @@ import type { GuideBook } from '@medha/core/books/book';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 
-import { bookUri } from '@/lib/bookFiles';
+import { bookUri } from '@/api/bookFiles';
 import { useColors } from '@/theme';
 
 export interface BookPagesProps {

@@ -2,8 +2,8 @@ import type { PDFDocumentProxy, RenderTask } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { bookBytes } from '@/api/bookFiles.web';
 import { useLocale } from '@/i18n';
-import { bookBytes } from '@/lib/bookFiles.web';
 import { openPdf } from '@/lib/pdfReader';
 import { useColors } from '@/theme';
 

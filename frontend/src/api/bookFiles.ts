@@ -1,9 +1,8 @@
 import type { GuideBook } from '@medha/core/books/book';
 import { File, Paths } from 'expo-file-system';
 
-import { serverUrl } from '@/config/server';
-
-import { AppFailure, failureOf } from './failure';
+import { serverUrl } from '../config/server';
+import { AppFailure, failureOf } from '../lib/failure';
 
 export interface Transfer {
   signal: AbortSignal;

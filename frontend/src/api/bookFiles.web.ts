@@ -1,10 +1,9 @@
 import type { GuideBook } from '@medha/core/books/book';
 
-import { http } from '@/api/client';
-
+import { AppFailure } from '../lib/failure';
+import { keepPdfReader } from '../lib/pdfReader';
 import type { Transfer } from './bookFiles';
-import { AppFailure } from './failure';
-import { keepPdfReader } from './pdfReader';
+import { http } from './client';
 
 const shelf = (): Promise<Cache> => caches.open('medha-books');
 
