@@ -19,6 +19,7 @@ export interface MovableClock extends Clock {
 export interface Reply {
   status: number;
   headers: Headers;
+  // eslint-disable-next-line @typescript-eslint/no-explicit-any -- tests read whatever came back
   body: any;
 }
 
