@@ -116,11 +116,11 @@ CREATE TABLE "tips" (
 );
 --> statement-breakpoint
 CREATE TABLE "book_pieces" (
-	"book_id" text NOT NULL,
-	"version" integer NOT NULL,
+	"file_id" text NOT NULL,
 	"start" integer NOT NULL,
 	"data" "bytea" NOT NULL,
-	CONSTRAINT "book_pieces_book_id_version_start_pk" PRIMARY KEY("book_id","version","start")
+	"stored_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "book_pieces_file_id_start_pk" PRIMARY KEY("file_id","start")
 );
 --> statement-breakpoint
 CREATE TABLE "books" (
@@ -128,6 +128,7 @@ CREATE TABLE "books" (
 	"title" text NOT NULL,
 	"title_en" text NOT NULL,
 	"track" text,
+	"file_id" text NOT NULL,
 	"size_bytes" integer NOT NULL,
 	"file_hash" text NOT NULL,
 	"version" integer NOT NULL,
@@ -348,7 +349,6 @@ ALTER TABLE "chapters" ADD CONSTRAINT "chapters_subject_id_subjects_id_fk" FOREI
 ALTER TABLE "paper_slots" ADD CONSTRAINT "paper_slots_paper_id_papers_id_fk" FOREIGN KEY ("paper_id") REFERENCES "public"."papers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tips" ADD CONSTRAINT "tips_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tips" ADD CONSTRAINT "tips_chapter_id_chapters_id_fk" FOREIGN KEY ("chapter_id") REFERENCES "public"."chapters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "book_pieces" ADD CONSTRAINT "book_pieces_book_id_books_id_fk" FOREIGN KEY ("book_id") REFERENCES "public"."books"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_extras" ADD CONSTRAINT "import_extras_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_papers" ADD CONSTRAINT "import_papers_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "import_rows" ADD CONSTRAINT "import_rows_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -5,13 +5,24 @@ import { MAX_BOOK_BYTES } from '@medha/core/books/book';
 import { bookFormSchema } from '@medha/core/books/form';
 import * as z from 'zod';
 
+import type { Db } from '../db/database';
+import { atRevision, editingBank } from '../editor/checks';
 import { type Api, idParams } from '../http/api';
+import { Problem } from '../http/problem';
 import type { Services } from '../services';
-import { deleteBook, listBooks, lockBook, openBookFile, saveBook } from './store';
+import { dropUnusedFiles, readPieces, storePdf, type StoredFile } from './files';
+import { bookRow, deleteBook, listBooks, saveBook, type BookRow } from './store';
 
+const HOUR_MS = 60 * 60 * 1000;
 const counter = z.coerce.number().pipe(z.int32());
-const fileOf = (body: unknown): Buffer | undefined =>
-  Buffer.isBuffer(body) && body.length > 0 ? body : undefined;
+
+const fileOf = async (db: Db, body: unknown): Promise<StoredFile | undefined> =>
+  Buffer.isBuffer(body) && body.length > 0 ? storePdf(db, body) : undefined;
+
+async function listedBook(db: Db, id: string): Promise<BookRow | undefined> {
+  const row = await bookRow(db, id);
+  return row?.deleted ? undefined : row;
+}
 
 function editingRoutes(api: Api, { db }: Services): void {
   const config = { access: 'editor' } as const;
@@ -32,8 +43,13 @@ function editingRoutes(api: Api, { db }: Services): void {
       },
     },
     async ({ query, body }, reply) => {
-      const change = { ...query, id: randomUUID(), file: fileOf(body), fromStarter: false };
-      return reply.code(201).send(await db.transaction((tx) => saveBook(tx, change)));
+      const change = {
+        ...query,
+        id: randomUUID(),
+        file: await fileOf(db, body),
+        fromStarter: false,
+      };
+      return reply.code(201).send(await editingBank(db, (tx) => saveBook(tx, change)));
     },
   );
 
@@ -47,11 +63,12 @@ function editingRoutes(api: Api, { db }: Services): void {
         querystring: z.object({ ...bookFormSchema.shape, revision: counter }),
       },
     },
-    ({ params: { id }, query: { revision, ...form }, body }) =>
-      db.transaction(async (tx) => {
-        const before = await lockBook(tx, id, revision);
-        return saveBook(tx, { ...form, id, file: fileOf(body), fromStarter: false }, before);
-      }),
+    async ({ params: { id }, query: { revision, ...form }, body }) => {
+      const change = { ...form, id, file: await fileOf(db, body), fromStarter: false };
+      return editingBank(db, async (tx) =>
+        saveBook(tx, change, atRevision(await listedBook(tx, id), revision, 'book')),
+      );
+    },
   );
 
   api.delete(
@@ -65,8 +82,8 @@ function editingRoutes(api: Api, { db }: Services): void {
       },
     },
     async ({ params: { id }, query }, reply) => {
-      await db.transaction(async (tx) => {
-        await lockBook(tx, id, query.revision);
+      await editingBank(db, async (tx) => {
+        atRevision(await listedBook(tx, id), query.revision, 'book');
         await deleteBook(tx, id);
       });
       return reply.code(204).send();
@@ -75,7 +92,8 @@ function editingRoutes(api: Api, { db }: Services): void {
 }
 
 export async function bookRoutes(api: Api, services: Services): Promise<void> {
-  const { db } = services;
+  const { db, chores, clock } = services;
+  chores.every(HOUR_MS, () => dropUnusedFiles(db, clock.now() - HOUR_MS));
   const config = { access: 'public' } as const;
 
   api.get('/books', { config, schema: { summary: 'The guide books.' } }, async () => ({
@@ -92,16 +110,17 @@ export async function bookRoutes(api: Api, services: Services): Promise<void> {
       },
     },
     async ({ params: { id, version } }, reply) => {
-      const { sizeBytes, pieces } = await openBookFile(db, id, version);
+      const book = await listedBook(db, id);
+      if (book?.version !== version) throw Problem.notFound('book');
       return reply
         .headers({
           'content-type': 'application/pdf',
-          'content-length': sizeBytes,
+          'content-length': book.sizeBytes,
           'content-disposition': `attachment; filename="${id}.pdf"`,
           // The app keeps its own copy, and a browser's cache would hold a second one.
           'cache-control': 'no-store',
         })
-        .send(Readable.from(pieces, { objectMode: false }));
+        .send(Readable.from(readPieces(db, book), { objectMode: false }));
     },
   );
 

@@ -1,13 +1,14 @@
 import type { Track } from '@medha/core/bank/exams';
 import { boolean, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
-import { bytes } from '../db/columns';
+import { bytes, instant } from '../db/columns';
 
 export const books = pgTable('books', {
   id: text().primaryKey(),
   title: text().notNull(),
   titleEn: text().notNull(),
   track: text().$type<Track>(),
+  fileId: text().notNull(),
   sizeBytes: integer().notNull(),
   fileHash: text().notNull(),
   version: integer().notNull(),
@@ -18,16 +19,14 @@ export const books = pgTable('books', {
   fromStarter: boolean().notNull(),
 });
 
-/** The current file in pieces, so that a download holds one piece in memory and not the book. */
+/** A file in pieces, so that a download holds one piece in memory and not the book. */
 export const bookPieces = pgTable(
   'book_pieces',
   {
-    bookId: text()
-      .notNull()
-      .references(() => books.id),
-    version: integer().notNull(),
+    fileId: text().notNull(),
     start: integer().notNull(),
     data: bytes().notNull(),
+    storedAt: instant().notNull().defaultNow(),
   },
-  (table) => [primaryKey({ columns: [table.bookId, table.version, table.start] })],
+  (table) => [primaryKey({ columns: [table.fileId, table.start] })],
 );
