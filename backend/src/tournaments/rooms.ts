@@ -50,7 +50,7 @@ export class Rooms {
       const idleMs = Date.now() - lastUsed;
       // A running tournament stays loaded, so that the rush at its close finds it ready.
       const needed = edition && !edition.released && !edition.tournament.cancelled;
-      if (!needed && idleMs > (crowdedOut ? 2000 : IDLE_MS)) this.held.delete(id);
+      if (!needed && idleMs > (crowdedOut ? 5000 : IDLE_MS)) this.held.delete(id);
     }
     await Promise.all([...this.held.values()].map((room) => room.catchUp()));
   }

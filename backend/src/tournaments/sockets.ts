@@ -12,9 +12,7 @@ import type { Rooms } from './rooms';
 import { refusal, submitEntry, type Caller } from './submit';
 import { nextUpdate, pushUpdates, type Watcher } from './watchers';
 
-const PUSH_EVERY_MS = 1000;
-/** In a burst a push is stale before it arrives, so it waits this long for the submits in hand. */
-const PUSH_PATIENCE_MS = 600;
+const LOOK_EVERY_MS = 100;
 const EVENTS_PER_WINDOW = 60;
 const WINDOW_MS = 10_000;
 const FLUSH_MS = 100;
@@ -51,7 +49,14 @@ export function openSockets(api: Api, services: Services, rooms: Rooms): Tournam
     wantsNeighbours: boolean,
   ): Watcher {
     const send: Watcher['send'] = (update) => socket.emit('leaderboard:update', update);
-    const watcher = { userId: socket.data.userId, tournamentId, district, wantsNeighbours, send };
+    const watcher = {
+      userId: socket.data.userId,
+      tournamentId,
+      district,
+      wantsNeighbours,
+      send,
+      toldAt: performance.now(),
+    };
     if (socket.connected) watchers.set(socket, watcher);
     return watcher;
   }
@@ -124,11 +129,7 @@ export function openSockets(api: Api, services: Services, rooms: Rooms): Tournam
     socket.on('disconnect', () => watchers.delete(socket));
   });
 
-  chores.every(PUSH_EVERY_MS, async () => {
-    const latest = performance.now() + PUSH_PATIENCE_MS;
-    while (inHand.size > 0 && performance.now() < latest) await sleep(FLUSH_MS);
-    await pushUpdates(watchers.values(), rooms);
-  });
+  chores.every(LOOK_EVERY_MS, () => pushUpdates(watchers.values(), rooms));
 
   api.addHook('preClose', async () => {
     closing = true;

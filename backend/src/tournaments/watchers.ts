@@ -7,6 +7,8 @@ import type { Rooms } from './rooms';
 
 const TOP_ROWS = 10;
 const NEIGHBOURS = 2;
+/** Each watcher has a pace of its own, which spreads a country's pushes over this time. */
+const PUSH_GAP_MS = 1400;
 const PUSHES_PER_TURN = 500;
 
 export interface Watcher {
@@ -15,6 +17,8 @@ export interface Watcher {
   district: string | null;
   wantsNeighbours: boolean;
   send(update: LeaderboardUpdate): void;
+  /** When it last heard its standing, in a push or an acknowledgement. */
+  toldAt: number;
   /** What it was last told, so that nothing is sent twice. */
   sentVersion?: string;
   sentTop?: string;
@@ -56,12 +60,14 @@ export function nextUpdate(
   return update;
 }
 
-/** One round of pushes. However many submits came, a watcher gets at most one update. */
+/** Pushes to the watchers that are due, if their board has changed. */
 export async function pushUpdates(watchers: Iterable<Watcher>, rooms: Rooms): Promise<void> {
   // Everyone on one board shares its top rows.
   const views = new Map<string, View>();
+  const now = performance.now();
   let pushed = 0;
   for (const watcher of watchers) {
+    if (now - watcher.toldAt < PUSH_GAP_MS) continue;
     const { tournamentId, district } = watcher;
     const edition = rooms.peek(tournamentId)?.edition;
     if (!edition) continue;
@@ -69,6 +75,7 @@ export async function pushUpdates(watchers: Iterable<Watcher>, rooms: Rooms): Pr
     const view = views.get(board) ?? viewOf(edition, district);
     views.set(board, view);
     if (watcher.sentVersion === view.version) continue;
+    watcher.toldAt = performance.now();
     watcher.send(nextUpdate(watcher, edition, view));
     if (++pushed % PUSHES_PER_TURN === 0) {
       await yieldToSubmits();
