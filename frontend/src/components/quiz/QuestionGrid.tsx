@@ -32,11 +32,11 @@ export function QuestionGrid({ items, position, onPick }: QuestionGridProps): Re
         <Badge tone="warning" icon={Flag} label={legend('flagged')} />
       </Row>
       <Row wrap gap="xs">
-        {items.map(({ chosen, flagged, verdict }, index) => {
+        {items.map(({ number, chosen, flagged, verdict }, index) => {
           const emblem = verdict && VERDICT_EMBLEMS[verdict];
           const fill = chosen !== null && colors[emblem?.tone ?? 'brand'].text;
           const label = [
-            t('question.number', { number: index + 1 }),
+            t('question.number', { number }),
             verdict ? t(`question.${verdict}`) : t(fill ? 'quiz.answered' : 'quiz.unanswered'),
             flagged && t('quiz.flagged'),
           ];
@@ -53,7 +53,7 @@ export function QuestionGrid({ items, position, onPick }: QuestionGridProps): Re
                   color={fill ? 'onFill' : 'secondary'}
                   maxFontSizeMultiplier={1.2}
                 >
-                  {format.digits(index + 1)}
+                  {format.digits(number)}
                 </Text>
               </View>
               {flagged && (

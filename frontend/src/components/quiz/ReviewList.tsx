@@ -24,9 +24,8 @@ export function ReviewList({
 }: ReviewListProps): ReactElement {
   const { t, format } = useLocale();
   const [filter, setFilter] = useState<Verdict | 'all'>('all');
-  const numbered = items.map((item, index) => ({ item, number: index + 1 }));
-  const passing = (wanted: typeof filter): typeof numbered =>
-    numbered.filter(({ item }) => wanted === 'all' || item.verdict === wanted);
+  const passing = (wanted: typeof filter): QuizItem[] =>
+    items.filter((item) => wanted === 'all' || item.verdict === wanted);
   const tabs = FILTERS.map((value) => ({
     value,
     label: `${t(value === 'all' ? 'common.all' : `question.${value}`)} ${format.number(passing(value).length)}`,
@@ -36,7 +35,7 @@ export function ReviewList({
       data={passing(filter)}
       initialNumToRender={3}
       maxToRenderPerBatch={3}
-      keyExtractor={({ item }) => item.question.id}
+      keyExtractor={(item) => item.question.id}
       header={
         <>
           {header}
@@ -44,12 +43,12 @@ export function ReviewList({
         </>
       }
       empty={<EmptyState icon={ListChecks} title={t('result.noneHere')} />}
-      renderItem={({ item: { item, number } }) => (
+      renderItem={({ item }) => (
         <SolvedQuestion
           {...item}
           assets={assets}
           heading={[
-            t('question.number', { number }),
+            t('question.number', { number: item.number }),
             item.timeMs > 0 && format.duration(item.timeMs),
           ]
             .filter(Boolean)

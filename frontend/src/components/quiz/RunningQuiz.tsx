@@ -43,6 +43,7 @@ export function RunningQuiz({ session, controls, notice }: RunningQuizProps): Re
   const { position, deadline, requested } = attempt;
   const item = items[position]!;
   const total = items.length;
+  const renumbered = items.some(({ number }, index) => number !== index + 1);
   const { answered, unanswered } = countsOf(items);
 
   const step = (by: number): void => controls.goTo(position + by);
@@ -99,7 +100,11 @@ export function RunningQuiz({ session, controls, notice }: RunningQuizProps): Re
       </Column>
       <Row gap="none" style={styles.tools}>
         <Text role="heading" variant="label" color="muted" grow>
-          {t('quiz.position', { number: position + 1, total })}
+          {t(renumbered ? 'bank.printedPosition' : 'quiz.position', {
+            number: item.number,
+            position: position + 1,
+            total,
+          })}
         </Text>
         <WordingButton question={item.question} />
         <IconButton

@@ -3,6 +3,7 @@ import type { Outcome } from '@medha/core/quiz/attempt';
 import { fromHundredths } from '@medha/core/quiz/score';
 
 import { AppFailure } from '../../lib/failure';
+import { printedNumbers } from '../bank/papers';
 import { loadQuestions } from '../bank/questions';
 import type { StoredQuestion } from '../bank/questions';
 import type { Reader } from '../database';
@@ -107,18 +108,23 @@ export async function loadSession(db: Reader, owner: string, id: string): Promis
     answers.map((answer) => answer.questionId),
   );
   const byId = new Map(questions.map((question) => [question.id, question]));
-  const items = answers.flatMap(({ questionId, optionOrder, chosen, flagged, timeMs }) => {
-    const stored = byId.get(questionId);
-    if (!stored) return [];
-    const question = attempt.withheld ? withoutSolution(stored) : stored;
-    return {
-      question,
-      chosen,
-      timeMs,
-      flagged: flagged === 1,
-      optionOrder: JSON.parse(optionOrder),
-      verdict: visibleVerdict(attempt, question, chosen),
-    };
-  });
+  const printed =
+    attempt.kind === 'paper' && attempt.refId ? await printedNumbers(db, attempt.refId) : null;
+  const items = answers.flatMap(
+    ({ questionId, optionOrder, chosen, flagged, timeMs }, position) => {
+      const stored = byId.get(questionId);
+      if (!stored) return [];
+      const question = attempt.withheld ? withoutSolution(stored) : stored;
+      return {
+        question,
+        number: printed?.get(questionId) ?? position + 1,
+        chosen,
+        timeMs,
+        flagged: flagged === 1,
+        optionOrder: JSON.parse(optionOrder),
+        verdict: visibleVerdict(attempt, question, chosen),
+      };
+    },
+  );
   return { attempt, items, assets };
 }

@@ -53,6 +53,8 @@ export interface AnswerState {
 
 export interface QuizItem extends AnswerState {
   question: StoredQuestion;
+  /** As a paper on the phone prints it; otherwise its place, from 1. */
+  number: number;
   /** Original indexes, in display order. */
   optionOrder: number[];
   /** Null until it may be shown. */

@@ -1,120 +1,111 @@
 import type { CatalogPaper } from '@medha/core/bank/catalog';
-import type { PaperSlot } from '@medha/core/bank/pack';
 import type { QuizMode } from '@medha/core/quiz/attempt';
-import { useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import History from 'lucide-react-native/icons/history';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 
-import { QuestionById } from '@/components/question/QuestionById';
-import { SolvedQuestion } from '@/components/question/SolvedQuestion';
-import { Button, ErrorState, List, Loaded, Notice, Row, Screen, Text } from '@/components/ui';
-import { readPack } from '@/db/bank/packs';
-import type { Database } from '@/db/database';
-import { useCatalog } from '@/hooks/useCatalog';
-import { useFailureToast } from '@/hooks/useFailureToast';
-import { useLocalMutation } from '@/hooks/useLocalQuery';
-import { ensurePacks } from '@/hooks/usePacks';
-import { startQuiz } from '@/hooks/useQuizStart';
+import { Badge, Button, Card, Column, ListRow, Notice, Row, Screen, Text } from '@/components/ui';
+import { useStartPaper } from '@/hooks/usePapers';
 import { useLocale } from '@/i18n';
-import { AppFailure } from '@/lib/failure';
 import { paperName } from '@/lib/paperName';
 import { openQuiz } from '@/lib/quizRoutes';
 
-import { paperFormat } from './paperFormat';
+import { FormatBanner } from './FormatBanner';
+import { RoutePaper } from './FromCatalog';
+import { Sittings } from './Sittings';
+import { usePaperDownload } from './usePaperDownload';
+import { modelName, paperFailure } from './wording';
 
-async function openSlots(db: Database, paper: CatalogPaper): Promise<PaperSlot[]> {
-  await ensurePacks([paper]);
-  return (await readPack(db, paper.packId))?.slots ?? [];
-}
-
-function Slot({ number, questionId, state }: PaperSlot): ReactElement {
-  const { t, format } = useLocale();
-  if (!questionId || state !== 'scored') {
-    return (
-      <Notice
-        tone="neutral"
-        message={t(state === 'cancelled' ? 'bank.cancelled' : 'bank.omitted', { number })}
-      />
-    );
-  }
+function Heading({ paper }: { paper: CatalogPaper }): ReactElement {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { downloaded, busy, download } = usePaperDownload(paper);
+  const model = paper.kind === 'model';
+  const caveats = [
+    model && t('bank.modelHelp'),
+    paper.followsExam ? model && t('bank.unofficial') : t('bank.practiceOnly'),
+  ].filter(Boolean);
   return (
-    <QuestionById id={questionId}>
-      {(loaded) => <SolvedQuestion {...loaded} heading={format.number(number)} />}
-    </QuestionById>
+    <Column>
+      <Row wrap>
+        {model ? (
+          <Badge
+            tone="warning"
+            icon={Sparkles}
+            label={`${modelName(paper, locale)} · ${t('bank.modelWritten')}`}
+          />
+        ) : (
+          <Badge tone="brand" icon={History} label={t('bank.pastPaper')} />
+        )}
+        {downloaded && <Badge tone="right" icon={CloudCheck} label={t('bank.downloaded')} />}
+      </Row>
+      <FormatBanner format={paper} questionCount={paper.questionCount} />
+      {caveats.length > 0 && (
+        <Text variant="caption" color="muted">
+          {caveats.join(' ')}
+        </Text>
+      )}
+      {!downloaded && (
+        <Button
+          variant="soft"
+          icon={Download}
+          label={t('bank.download', { size: format.bytes(paper.packBytes) })}
+          busy={busy}
+          onPress={download}
+        />
+      )}
+    </Column>
   );
 }
 
 function Paper({ paper }: { paper: CatalogPaper }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const onError = useFailureToast();
-  const read = useLocalMutation((db) => openSlots(db, paper));
-  const start = useLocalMutation(async (db, owner, mode: QuizMode) => {
-    const slots = await openSlots(db, paper);
-    return startQuiz(db, owner, {
-      kind: 'paper',
-      mode,
-      refId: paper.id,
-      questionIds: slots.flatMap(({ state, questionId }) =>
-        state === 'scored' && questionId ? questionId : [],
-      ),
-      marks: { markPerQ: paper.markPerQ, negativeMark: paper.negativeMark },
-      deadline: mode === 'test' ? Date.now() + paper.durationMin * 60_000 : null,
-    });
-  });
-  const begin = (mode: QuizMode): void =>
-    start.mutate(mode, { onSuccess: (id) => openQuiz(id), onError });
+  const start = useStartPaper(paper);
+  const begin = (mode: QuizMode): void => start.mutate(mode, { onSuccess: openQuiz });
   return (
     <Screen
-      scroll={false}
       title={paperName(paper, locale)}
       footer={
-        <Row>
+        <>
+          {start.error && <Notice tone="wrong" message={paperFailure(start.error, locale)} />}
           <Button
-            grow
-            variant="soft"
-            label={t('bank.study')}
-            disabled={start.isPending}
-            onPress={() => begin('study')}
+            icon={Timer}
+            label={t('bank.sit', { minutes: paper.durationMin })}
+            busy={start.isPending}
+            onPress={() => begin('test')}
           />
-          <Button grow label={t('bank.sit')} busy={start.isPending} onPress={() => begin('test')} />
-        </Row>
+        </>
       }
     >
-      <List
-        data={read.data ?? []}
-        renderItem={({ item }) => <Slot {...item} />}
-        header={
-          <>
-            <Text bold>{t(`bank.${paper.kind}`)}</Text>
-            <Text color="secondary">{paperFormat(paper, locale)}</Text>
-            {!read.data && (
-              <Button
-                variant="soft"
-                label={t('bank.read')}
-                busy={read.isPending}
-                onPress={() => read.mutate(undefined, { onError })}
-              />
-            )}
-          </>
-        }
-      />
+      <Heading paper={paper} />
+      <Card>
+        <ListRow
+          icon={FileText}
+          title={t('bank.read')}
+          subtitle={t('bank.readHelp')}
+          onPress={() => router.push(`/paper/${paper.id}/read`)}
+        />
+        <ListRow
+          icon={BookOpen}
+          tone="right"
+          title={t('bank.study')}
+          subtitle={t('bank.studyHelp')}
+          disabled={start.isPending}
+          onPress={() => begin('study')}
+        />
+      </Card>
+      <Sittings refId={paper.id} title={t('bank.sittings')} />
     </Screen>
   );
 }
 
-export function PaperScreen(): ReactElement {
-  const { paperId } = useLocalSearchParams<{ paperId: string }>();
-  const { t } = useLocale();
-  const catalog = useCatalog();
-  const paper = catalog.data?.papers.find(({ id }) => id === paperId);
-  if (paper) return <Paper paper={paper} />;
-  return (
-    <Screen title={t('common.bank')}>
-      <Loaded query={catalog}>
-        {() => (
-          <ErrorState error={new AppFailure('not-found')} onRetry={() => void catalog.refetch()} />
-        )}
-      </Loaded>
-    </Screen>
-  );
-}
+export const PaperScreen = (): ReactElement => (
+  <RoutePaper>{(paper) => <Paper paper={paper} />}</RoutePaper>
+);

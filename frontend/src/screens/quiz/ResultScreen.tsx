@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { SyncLine } from '@/components/account/SyncLine';
 import { MasteryOffer } from '@/components/mistakes/MasteryOffer';
+import { SubjectBreakdown, WrongAnswerCost } from '@/components/quiz/Breakdown';
 import { ReviewList } from '@/components/quiz/ReviewList';
 import { ScoreCard } from '@/components/quiz/ScoreCard';
 import { Button, ListRow, Loaded, Notice, Screen } from '@/components/ui';
@@ -25,6 +26,8 @@ function Summary({ session }: { session: QuizSession }): ReactElement {
         <Notice tone="warning" icon={Timer} message={t('result.timeUp')} />
       )}
       <ScoreCard session={session} />
+      <WrongAnswerCost attempt={session.attempt} />
+      <SubjectBreakdown session={session} />
       <SyncLine />
       {wrong > 0 && (
         <ListRow
