@@ -64,6 +64,7 @@ export async function forgetOwner(tx: Transaction, owner: string): Promise<void>
     owner,
   );
   await clearOwner(tx, owner);
+  await tx.run(`DELETE FROM settings WHERE name LIKE 'tournaments:' || ? || '%'`, owner);
   await dropUnused(tx, questionIds);
   await dropUnusedDrawings(tx);
 }

@@ -6,6 +6,8 @@ export interface Preferences {
   language: Language;
   theme: 'system' | 'light' | 'dark';
   targets: Track[];
+  /** The candidate asked for tournament reminders. The system may still withhold them. */
+  reminders?: boolean;
   disclaimerSeen: boolean;
   /** Past the Welcome screen, as a guest or signed in. */
   welcomed: boolean;

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, Card, FigureTile, Row, Text } from '@/components/ui';
 import { useLocale } from '@/i18n';
+import { space } from '@/theme';
 
 export function RankCard({
   standing,
@@ -19,7 +20,7 @@ export function RankCard({
   const { rank, entrants, score, districtRank } = standing;
   return (
     <>
-      <Banner>
+      <Banner style={{ padding: space.lg }}>
         <Text variant="label" color="onFill" center>
           {t(final ? 'tournament.final' : 'tournament.provisional')}
         </Text>

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { Badge, Card, Row, Text } from '@/components/ui';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useLocale } from '@/i18n';
-import { stateOf, useServerNow, useTournaments } from '@/tournaments/queries';
+import { stateOf, suits, useServerNow, useTournaments } from '@/hooks/tournaments/queries';
 
 const TONES = {
   scheduled: 'upcoming',
@@ -16,9 +16,6 @@ const TONES = {
 } as const;
 const DAY_MS = 86_400_000;
 
-export const suits = ({ tracks }: Tournament, targets: readonly string[]): boolean =>
-  tracks.length === 0 || tracks.some((track) => targets.includes(track));
-
 export function TournamentCard({
   tournament,
   linked = true,
@@ -26,7 +23,7 @@ export function TournamentCard({
   tournament: Tournament;
   linked?: boolean;
 }): ReactElement {
-  const { t, format, language } = useLocale();
+  const { t, format, nameOf } = useLocale();
   const now = useServerNow();
   const state = stateOf(tournament, now);
   const { id, title, titleEn, tracks, questionCount, durationMin } = tournament;
@@ -39,7 +36,7 @@ export function TournamentCard({
           <Badge key={track} label={t(`track.${track}`)} tone="brand" />
         ))}
       </Row>
-      <Text variant="heading">{(language === 'en' && titleEn) || title}</Text>
+      <Text variant="heading">{nameOf({ name: title, nameEn: titleEn })}</Text>
       <Text variant="small" color="secondary">
         {`${format.dateTime(start)}\n${t('tournament.size', { count: questionCount, minutes: durationMin })}`}
       </Text>

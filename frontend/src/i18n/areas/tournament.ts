@@ -76,4 +76,15 @@ export const tournament = {
   review: ['সমাধান দেখুন', 'Review answers'],
   retake: ['আবার দিন (মেধাক্রম ছাড়া)', 'Take again, unranked'],
   share: ['{{share}} পরীক্ষার্থী সঠিক উত্তর দিয়েছে', '{{share}} of entrants got this right'],
+  reminders: ['টুর্নামেন্টের রিমাইন্ডার', 'Tournament reminders'],
+  remindersHint: [
+    'আপনার পরীক্ষার প্রতিটি টুর্নামেন্ট শুরুর ১০ মিনিট আগে',
+    '10 minutes before each one for your exams',
+  ],
+  reminder: ['শুরু হবে {{time}}-এ। তৈরি হয়ে নিন।', 'Starts at {{time}}. Get ready.'],
+  blocked: [
+    'নোটিফিকেশন বন্ধ থাকায় রিমাইন্ডার পাবেন না। ফোন বা ব্রাউজারের সেটিংসে অনুমতি দিন।',
+    'Notifications are blocked, so you get no reminders. Allow them in your phone or browser settings.',
+  ],
+  noReminders: ['রিমাইন্ডার লাগবে না', 'I do not need reminders'],
 } satisfies Phrases;

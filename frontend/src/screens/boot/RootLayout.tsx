@@ -12,7 +12,8 @@ import { useFirstLaunchGuard } from '@/hooks/useFirstLaunch';
 import { keepAppOffline } from '@/lib/offlineCopy';
 import { useColors } from '@/theme';
 import { FONT_FILES } from '@/theme/fontFiles';
-import { useDelivery } from '@/tournaments/useDelivery';
+import { useDelivery } from '@/hooks/tournaments/useDelivery';
+import { useReminders } from '@/hooks/tournaments/useReminders';
 
 import { Splash, StorageFailureScreen } from './BootScreens';
 
@@ -24,6 +25,7 @@ function App(): ReactElement {
   const colors = useColors();
   useFirstLaunchGuard();
   useDelivery();
+  useReminders();
   useEffect(() => {
     SplashScreen.hide();
     keepAppOffline();

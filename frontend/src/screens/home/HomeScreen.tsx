@@ -14,6 +14,7 @@ import { ContinueCard } from '@/components/quiz/ContinueCard';
 import { Card, Column, IconButton, ListRow, Screen, Section } from '@/components/ui';
 import { useUser } from '@/hooks/useAccount';
 import { useProgress } from '@/hooks/useProgress';
+import { RemindersHint } from '@/components/tournaments/Reminders';
 import { NextTournamentCard } from '@/components/tournaments/TournamentCard';
 import { useLocale } from '@/i18n';
 import { space } from '@/theme';
@@ -54,6 +55,7 @@ export function HomeScreen(): ReactElement {
         }
       />
       <NextTournamentCard />
+      <RemindersHint />
       <SyncLine />
       <RevisionLinks />
       {week && <WeeklyCard week={week} />}

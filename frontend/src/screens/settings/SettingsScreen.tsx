@@ -9,6 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { LeavingButtons } from '@/components/account/LeavingButtons';
 import { openSignIn } from '@/components/account/SignInPrompt';
 import { TargetPicker } from '@/components/TargetPicker';
+import { RemindersHint, RemindersSwitch } from '@/components/tournaments/Reminders';
 import {
   Button,
   Card,
@@ -102,6 +103,8 @@ export function SettingsScreen(): ReactElement {
           subtitle={targets.map((track) => t(`track.${track}`)).join(', ')}
           onPress={() => setChoosingTargets(true)}
         />
+        <RemindersSwitch />
+        <RemindersHint />
         <ListRow
           icon={Landmark}
           title={t('settings.sources')}

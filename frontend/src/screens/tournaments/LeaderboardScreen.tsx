@@ -3,7 +3,7 @@ import type { LeaderboardPage, LeaderboardRow } from '@medha/core/tournaments/wi
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { http } from '@/api/client';
 import {
@@ -21,18 +21,25 @@ import {
   Text,
 } from '@/components/ui';
 import { useLocale } from '@/i18n';
-import { useLiveBoard } from '@/tournaments/useLiveBoard';
+import { useLiveBoard } from '@/hooks/tournaments/useLiveBoard';
 
 const VIEWS = ['top', 'around'] as const;
 
 const districtName = (district: District, language: string): string =>
   language === 'bn' ? DISTRICT_NAMES[district] : district;
 
+/** The pushed top, then the pages. Ranks stay the server's, so none repeats when rows move down. */
+function mergeRows(pushed: LeaderboardRow[], pages: LeaderboardPage[]): LeaderboardRow[] {
+  const seen = new Set(pushed.map(({ seq }) => seq));
+  const rest = pages.flatMap(({ rows }) => rows);
+  return [...pushed, ...rest.filter(({ seq, rank }) => rank > pushed.length && !seen.has(seq))];
+}
+
 function BoardRow({ row, own }: { row: LeaderboardRow; own: boolean }): ReactElement {
   const { t, format, language } = useLocale();
   return (
     <Card tone={own ? 'brand' : undefined}>
-      <Row gap="lg">
+      <Row gap="lg" testID="board-row">
         <Text variant="heading" color="brand">
           {format.number(row.rank)}
         </Text>
@@ -71,22 +78,17 @@ export function LeaderboardScreen(): ReactElement {
     getNextPageParam: ({ rows }) => rows.at(-1)?.seq,
     gcTime: 0,
   });
+  const { refetch } = paged;
+  const topRows = live?.top?.map(({ seq, score }) => `${seq}:${score}`).join();
+  // A new top shifts every row below it.
+  useEffect(() => {
+    if (topRows) void refetch({ cancelRefetch: false });
+  }, [topRows, refetch]);
   const pages = paged.data?.pages ?? [];
-  // The pushed top replaces the same ranks of the pages.
-  const pushed = live?.top ?? [];
-  const seen = new Set(pushed.map(({ seq }) => seq));
-  const top = [
-    ...pushed,
-    ...pages.flatMap(({ rows }) => rows).filter(({ seq }) => !seen.has(seq)),
-  ].map((row, index) => ({ ...row, rank: index + 1 }));
+  const top = mergeRows(live?.top ?? [], pages);
   const entrants = live?.entrants ?? pages[0]?.entrants ?? 0;
   const own = live?.around?.find(({ seq }) => seq === live.me?.seq);
-  const empty = paged.error ? (
-    <ErrorState error={paged.error} onRetry={paged.refetch} />
-  ) : (
-    <EmptyState icon={Trophy} title={t('tournament.noEntries')} />
-  );
-  const more = (): void => void paged.refetch().then(() => paged.fetchNextPage());
+  const empty = paged.error ? <ErrorState error={paged.error} onRetry={paged.refetch} /> : <EmptyState icon={Trophy} title={t('tournament.noEntries')} />;
   return (
     <Screen
       scroll={false}
@@ -124,8 +126,8 @@ export function LeaderboardScreen(): ReactElement {
             <Button
               variant="soft"
               label={t('tournament.more')}
-              busy={paged.isFetching}
-              onPress={paged.hasNextPage ? () => void paged.fetchNextPage() : more}
+              busy={paged.isFetchingNextPage}
+              onPress={() => void (paged.hasNextPage ? paged.fetchNextPage() : refetch())}
             />
           )
         }

@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { QuizPlayer } from '@/components/quiz/QuizPlayer';
 import { Notice, Screen, Skeleton } from '@/components/ui';
 import { useLocale } from '@/i18n';
-import { useSitting } from '@/tournaments/queries';
+import { useSitting } from '@/hooks/tournaments/queries';
 
 function BackToTournament({ id }: { id: string }): null {
   useEffect(() => router.dismissTo(`/tournament/${id}`), [id]);

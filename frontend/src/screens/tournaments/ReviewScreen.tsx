@@ -9,8 +9,8 @@ import { Loaded, Screen, Text } from '@/components/ui';
 import { useOwner, withDatabase } from '@/hooks/useLocalQuery';
 import { useResult } from '@/hooks/useResult';
 import { useLocale } from '@/i18n';
-import { useEntry, useTournament } from '@/tournaments/queries';
-import { prepareReview } from '@/tournaments/review';
+import { useEntry, useTournament } from '@/hooks/tournaments/queries';
+import { prepareReview } from '@/hooks/tournaments/review';
 
 function Review({
   tournament,

@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { SignInPrompt } from '@/components/account/SignInPrompt';
+import { RemindMe } from '@/components/tournaments/Reminders';
 import { TournamentCard } from '@/components/tournaments/TournamentCard';
 import { Button, Card, Column, Loaded, Notice, Row, Screen, Section, Text } from '@/components/ui';
 import { useUser } from '@/hooks/useAccount';
@@ -18,9 +19,10 @@ import {
   useSitting,
   useTournament,
   useTournaments,
-} from '@/tournaments/queries';
-import { startRetake } from '@/tournaments/review';
-import { join } from '@/tournaments/sittings';
+} from '@/hooks/tournaments/queries';
+import { useSocket } from '@/hooks/tournaments/connection';
+import { startRetake } from '@/hooks/tournaments/review';
+import { join } from '@/hooks/tournaments/sittings';
 
 import { OwnResult } from './OwnResult';
 
@@ -84,6 +86,7 @@ function Details({ tournament }: { tournament: Tournament }): ReactElement {
     <>
       {user && <OwnResult tournament={tournament} />}
       <TournamentCard tournament={tournament} linked={false} />
+      {tournament.state === 'scheduled' && <RemindMe tournament={tournament} />}
       {!user && <SignInPrompt reason={t('tournament.signIn')} />}
       {notices.map(({ kind, reason }, index) => (
         <Notice key={index} tone="warning" message={`${t(`tournament.${kind}`)} ${reason ?? ''}`} />
@@ -117,6 +120,8 @@ export function TournamentScreen(): ReactElement {
   const query = useTournament(useLocalSearchParams<{ id: string }>().id);
   // The list sets the server's clock, which a direct link has not done yet.
   useTournaments();
+  // Connected before the start, a waiting candidate hears at once if it is cancelled.
+  useSocket(query.data?.state === 'scheduled');
   return (
     <Screen
       title={t('common.tournaments')}

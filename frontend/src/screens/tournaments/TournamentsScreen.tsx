@@ -1,8 +1,9 @@
 import { startOf } from '@medha/core/tournaments/rules';
+import { useIsFocused } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactElement } from 'react';
 
-import { suits, TournamentCard } from '@/components/tournaments/TournamentCard';
+import { TournamentCard } from '@/components/tournaments/TournamentCard';
 import {
   Button,
   EmptyState,
@@ -14,7 +15,7 @@ import {
 } from '@/components/ui';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useLocale } from '@/i18n';
-import { stateOf, useServerNow, useTournaments } from '@/tournaments/queries';
+import { stateOf, suits, useServerNow, useTournaments } from '@/hooks/tournaments/queries';
 
 const LISTS = ['scheduled', 'live', 'closed'] as const;
 
@@ -22,7 +23,7 @@ export function TournamentsScreen(): ReactElement {
   const { t } = useLocale();
   const { targets } = usePreferences();
   const now = useServerNow();
-  const query = useTournaments();
+  const query = useTournaments({ watched: useIsFocused() });
   const [chosen, choose] = useState<(typeof LISTS)[number]>();
   const all = query.data?.pages.flatMap((page) => page.tournaments) ?? [];
   const list = chosen ?? (all.some((each) => stateOf(each, now) === 'live') ? 'live' : 'scheduled');

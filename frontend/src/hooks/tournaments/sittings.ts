@@ -1,38 +1,62 @@
 import { SEAT_HEADER } from '@medha/core/tournaments/wire';
-import type { JoinedPaper, Tournament } from '@medha/core/tournaments/wire';
+import type { JoinedPaper, Standing, Tournament } from '@medha/core/tournaments/wire';
 
 import { http } from '@/api/client';
-import { selectAttempts } from '@/db/attempts/read';
+import { answersOf, selectAttempts } from '@/db/attempts/read';
 import type { AttemptSummary } from '@/db/attempts/types';
 import { storeBundle } from '@/db/bank/questions';
 import type { Database, Reader } from '@/db/database';
-import { patchSetting, readSetting, writeSetting } from '@/db/settings';
+import { readSetting, writeSetting } from '@/db/settings';
 import { freshRandom, startQuiz } from '@/hooks/useQuizStart';
 import { newId } from '@/lib/newId';
-
-import { askList } from './api';
 
 interface SittingFacts {
   /** The seat was taken on another phone, which holds the earlier answers. */
   otherDevice?: boolean;
   /** The window closed with no entry on the server. */
   refused?: boolean;
+  /** As the server acknowledged it. */
+  standing?: Standing;
 }
 
-export type Sitting = AttemptSummary & SittingFacts;
+export interface Sitting extends AttemptSummary, SittingFacts {
+  /** A second phone with no answer sends nothing: it would displace the first phone's answers. */
+  yields: boolean;
+}
 
 const factsName = (owner: string, id: string): string => `tournaments:${owner}:${id}:sitting`;
 
-export const noteFacts = (
+export const noteOutcome = (
   db: Database,
   owner: string,
-  id: string,
-  facts: SittingFacts,
+  { id, refId }: Sitting,
+  outcome: SittingFacts,
 ): Promise<void> =>
   db.write(async (tx) => {
-    await patchSetting(tx, factsName(owner, id), facts);
+    await writeSetting(tx, factsName(owner, refId!), outcome);
+    await tx.run('UPDATE attempts SET synced = ? WHERE id = ?', Boolean(outcome.standing), id);
     tx.changed('history');
   });
+
+async function withFacts(db: Reader, owner: string, attempt: AttemptSummary): Promise<Sitting> {
+  const facts = await readSetting<SittingFacts>(db, factsName(owner, attempt.refId!));
+  const answers = facts?.otherDevice && (await answersOf(db, owner, attempt.id));
+  return {
+    ...attempt,
+    ...facts,
+    yields: !!answers && answers.every(({ chosen }) => chosen === null),
+  };
+}
+
+export async function undeliveredSittings(db: Reader, owner: string): Promise<Sitting[]> {
+  const attempts = await selectAttempts(
+    db,
+    "owner = ? AND kind = 'tournament' AND withheld AND NOT synced",
+    owner,
+  );
+  const sittings = await Promise.all(attempts.map((attempt) => withFacts(db, owner, attempt)));
+  return sittings.filter(({ refused }) => !refused);
+}
 
 /** This phone's attempt at a tournament; after release, the server's copy of it. */
 export async function readSitting(db: Reader, owner: string, id: string): Promise<Sitting | null> {
@@ -42,8 +66,7 @@ export async function readSitting(db: Reader, owner: string, id: string): Promis
     owner,
     id,
   );
-  if (!attempt) return null;
-  return { ...attempt, ...(await readSetting<SittingFacts>(db, factsName(owner, id))) };
+  return attempt ? withFacts(db, owner, attempt) : null;
 }
 
 const deviceIdOf = (db: Database): Promise<string> =>
@@ -58,10 +81,9 @@ export async function join(db: Database, owner: string, tournament: Tournament):
   const { id, markPerQ, negativeMark } = tournament;
   if (await readSitting(db, owner, id)) return;
   const deviceId = await deviceIdOf(db);
-  const [{ data: paper, headers }] = await Promise.all([
-    http.post<JoinedPaper>(`/tournaments/${id}/join`, { deviceId }),
-    askList().catch(() => undefined),
-  ]);
+  const { data: paper, headers } = await http.post<JoinedPaper>(`/tournaments/${id}/join`, {
+    deviceId,
+  });
   const questions = paper.questions.map(({ en, fixedOrder: _fixed, ...asked }) => ({
     ...asked,
     en: en && { ...en, explanation: '' },
@@ -71,8 +93,11 @@ export async function join(db: Database, owner: string, tournament: Tournament):
     source: 'bank' as const,
     difficulty: 'medium' as const,
   }));
-  await db.write((tx) => storeBundle(tx, { ...paper, questions }));
-  await noteFacts(db, owner, id, { otherDevice: headers[SEAT_HEADER] === 'other-device' });
+  await db.write(async (tx) => {
+    await storeBundle(tx, { ...paper, questions });
+    const otherDevice = headers[SEAT_HEADER] === 'other-device';
+    await writeSetting(tx, factsName(owner, id), { otherDevice });
+  });
   await startQuiz(db, owner, {
     kind: 'tournament',
     mode: 'test',

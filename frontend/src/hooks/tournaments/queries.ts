@@ -13,20 +13,27 @@ import { readSitting, type Sitting } from './sittings';
 
 // Each phone has its own period, which spreads the rush at release.
 const RECHECK_MS = 20_000 + Math.random() * 20_000;
+const LIST_RECHECK_MS = 4 * RECHECK_MS;
+const FRESH_MS = 5000;
 
 export const useServerNow = (): number => useNow() + clockStore(({ offsetMs }) => offsetMs);
 
 export const stateOf = (tournament: Tournament, now: number): TournamentState =>
   stateAt({ ...tournament, cancelled: tournament.state === 'cancelled' }, now);
 
-export function useTournaments(): UseInfiniteQueryResult<InfiniteData<TournamentList>> {
+/** `watched` also keeps asking, for a screen that shows the list. */
+export function useTournaments({ enabled = true, watched = false } = {}): UseInfiniteQueryResult<
+  InfiniteData<TournamentList>
+> {
   const owner = useOwner();
   return useInfiniteQuery({
     queryKey: ['tournaments', owner],
     queryFn: ({ pageParam }) => fetchList(owner, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.olderBefore,
-    staleTime: 0,
+    enabled,
+    staleTime: FRESH_MS,
+    refetchInterval: watched && LIST_RECHECK_MS,
   });
 }
 
@@ -54,3 +61,6 @@ export function useEntry({ id, seat, released }: Tournament): UseQueryResult<Own
 
 export const useSitting = (id: string): UseQueryResult<Sitting | null> =>
   useLocalQuery('history', ['sitting', id], (db, owner) => readSitting(db, owner, id));
+
+export const suits = ({ tracks }: Tournament, targets: readonly string[]): boolean =>
+  tracks.length === 0 || tracks.some((track) => targets.includes(track));

@@ -35,13 +35,14 @@ export async function prepareReview(db: Database, owner: string, id: string): Pr
 export async function startRetake(
   db: Database,
   owner: string,
-  { id, durationMin }: Tournament,
+  { id, durationMin, markPerQ, negativeMark }: Tournament,
 ): Promise<string> {
   const questionIds = await releasedQuestions(db, id);
   return startQuiz(db, owner, {
-    kind: 'practice',
+    kind: 'paper',
     mode: 'test',
     questionIds,
+    marks: { markPerQ, negativeMark },
     deadline: Date.now() + durationMin * 60_000,
   });
 }

@@ -25,19 +25,26 @@ async function withCopy<T>(name: string, ask: () => Promise<T>): Promise<T> {
   }
 }
 
-export async function restoreClock(): Promise<void> {
-  const offsetMs = await withDatabase((db) => readSetting<number>(db, OFFSET));
-  clockStore.setState({ offsetMs: offsetMs ?? 0 });
-}
+let restoring: Promise<void> | undefined;
+
+/** Takes the last known offset from disk, once, so that a restart offline keeps the deadline. */
+export const restoreClock = (): Promise<void> =>
+  (restoring ??= withDatabase((db) => readSetting<number>(db, OFFSET)).then(
+    (offsetMs = 0) => clockStore.setState({ offsetMs }),
+    () => undefined,
+  ));
 
 /** Also sets the clock. Its time is dated at arrival, so the phone is never ahead of the server. */
 export async function askList(before?: string): Promise<TournamentList> {
+  await restoreClock();
   const { data } = await http.get<TournamentList>('/tournaments', { params: { before } });
   const offsetMs = Date.parse(data.now) - Date.now();
   clockStore.setState({ offsetMs });
   await keep(OFFSET, offsetMs).catch(() => undefined);
   return data;
 }
+
+export const setClock = (): void => void askList().catch(() => undefined);
 
 export const fetchList = (owner: string, before?: string): Promise<TournamentList> =>
   before ? askList(before) : withCopy(`tournaments:${owner}`, askList);
