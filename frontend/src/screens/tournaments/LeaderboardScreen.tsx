@@ -88,7 +88,11 @@ export function LeaderboardScreen(): ReactElement {
   const top = mergeRows(live?.top ?? [], pages);
   const entrants = live?.entrants ?? pages[0]?.entrants ?? 0;
   const own = live?.around?.find(({ seq }) => seq === live.me?.seq);
-  const empty = paged.error ? <ErrorState error={paged.error} onRetry={paged.refetch} /> : <EmptyState icon={Trophy} title={t('tournament.noEntries')} />;
+  const empty = paged.error ? (
+    <ErrorState error={paged.error} onRetry={paged.refetch} />
+  ) : (
+    <EmptyState icon={Trophy} title={t('tournament.noEntries')} />
+  );
   return (
     <Screen
       scroll={false}
