@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 
 import { finishOverdue } from '@/db/attempts/write';
 import type { Database } from '@/db/database';
+import { updateSmallChanges } from '@/downloads/updates';
 import { LOCALES } from '@/i18n';
 import { onReconnect } from '@/lib/connectivity';
 import { accountStore, ownerOf } from '@/store/account';
@@ -11,13 +12,21 @@ import { startSync, syncNow } from '@/sync/service';
 
 import { endSession, refreshProfile } from './accountSession';
 import { queryClient, refreshTopics } from './queryClient';
+import { getCatalog, recheckCatalog } from './useCatalog';
 
 /** Each of these is tried again at the next return to the app. */
 const quietly = (work: Promise<unknown>): void => void work.catch(() => undefined);
 
 /** Starts what runs behind every screen, and gives the way to stop it. */
 export function startBackgroundWork(db: Database): () => void {
+  const updatePacks = (): void =>
+    quietly(
+      getCatalog()
+        .then(() => recheckCatalog())
+        .then(() => updateSmallChanges(db)),
+    );
   const catchUp = (): void => {
+    updatePacks();
     quietly(finishOverdue(db, ownerOf(accountStore.getState()), Date.now()));
     quietly(syncNow().then((synced) => (synced ? refreshProfile(db) : undefined)));
   };
@@ -45,6 +54,7 @@ export function startBackgroundWork(db: Database): () => void {
   const stops = [
     db.onChange(refreshTopics),
     onReconnect(() => void syncNow()),
+    onReconnect(updatePacks),
     stopFollowingAccount,
   ];
   catchUp();

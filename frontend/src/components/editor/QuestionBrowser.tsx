@@ -32,7 +32,7 @@ import {
 } from '@/components/ui';
 import type { Choice, ChoiceProps } from '@/components/ui/Choices';
 import { typesetOf, useEditorPages } from '@/hooks/editor/queries';
-import { useSettled } from '@/hooks/editor/useSettled';
+import { useSettled } from '@/hooks/useSettled';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useLocale } from '@/i18n';
 import { space, TOUCH_TARGET } from '@/theme';

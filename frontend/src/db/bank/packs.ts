@@ -153,3 +153,9 @@ export async function deletePacks(tx: Transaction, packIds: readonly string[]): 
   await dropUnusedDrawings(tx);
   tx.changed('packs', 'questions');
 }
+
+/** The size of the database's file, which shrinks as packs are deleted. */
+export const storedBytes = async (db: Reader): Promise<number> =>
+  (await db.one<{ bytes: number }>(
+    'SELECT page_count * page_size bytes FROM pragma_page_count, pragma_page_size',
+  ))!.bytes;

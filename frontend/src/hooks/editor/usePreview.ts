@@ -4,7 +4,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { editorApi } from '@/api/editor';
 
-import { useSettled } from './useSettled';
+import { useSettled } from '../useSettled';
 
 const NOTHING: Preview = { formulas: {}, glyphs: {}, problems: [] };
 

@@ -1,0 +1,53 @@
+import type { Phrases } from '../phrase';
+
+export const downloads = {
+  title: ['ডাউনলোড', 'Downloads'],
+  subjects: ['বিষয়', 'Subjects'],
+  papers: ['প্রশ্নপত্র', 'Papers'],
+  saved: ['এই ডিভাইসে', 'On this device'],
+  targets: ['আমার লক্ষ্যের সবকিছু', 'Everything for my targets'],
+  targetsHelp: [
+    'আপনার পরীক্ষার সব অধ্যায়, টিপস ও প্রশ্নপত্র, সমাধানসহ।',
+    'Every chapter, tip and paper for your exams, with solutions.',
+  ],
+  targetsReady: ['সব নামানো আছে, ইন্টারনেট ছাড়াই চলবে।', 'All here. It works with no connection.'],
+  get: ['ডাউনলোড করুন · {{size}}', 'Download · {{size}}'],
+  getNamed: ['ডাউনলোড করুন: {{name}}', 'Download {{name}}'],
+  deleteNamed: ['মুছুন: {{name}}', 'Delete {{name}}'],
+  downloaded: ['ডাউনলোড করা', 'Downloaded'],
+  waiting: ['ডাউনলোড হচ্ছে: {{name}}', 'Downloading {{name}}'],
+  partly: ['{{total}}টির {{count}}টি নামানো', '{{count}} of {{total}} here'],
+  outdated: ['নতুন সংস্করণ', 'New version'],
+  model: ['মডেল টেস্ট', 'Model paper'],
+  noPapers: ['এখনো কোনো প্রশ্নপত্র নেই', 'No papers yet'],
+  other: ['অন্যান্য', 'Other'],
+  tournament: ['টুর্নামেন্টের প্রশ্ন', 'Tournament questions'],
+  withdrawn: ['তালিকা থেকে সরানো হয়েছে', 'No longer listed'],
+  updates: [
+    '{{count}}টি ডাউনলোডে নতুন প্রশ্ন বা সংশোধন এসেছে।',
+    '{{count}} downloads have new questions or corrections.',
+    'One download has new questions or corrections.',
+  ],
+  update: ['হালনাগাদ করুন · {{size}}', 'Update · {{size}}'],
+  running: ['ডাউনলোড হচ্ছে', 'Downloading'],
+  progress: ['{{done}} / {{total}}', '{{done}} of {{total}}'],
+  cut: [
+    'ইন্টারনেট সংযোগ নেই, তাই ডাউনলোড থেমে গেছে।',
+    'The download stopped because there is no connection.',
+  ],
+  kept: ['আগে যা নামানো ছিল, সব ঠিক আছে।', 'What you already had is safe.'],
+  used: ['{{size}} জায়গা নিয়েছে', '{{size}} used'],
+  usedHelp: ['প্রশ্ন, টিপস ও আপনার অনুশীলনের ইতিহাস', 'Questions, tips and your history'],
+  nothing: ['কোনো প্রশ্ন ডাউনলোড করা নেই', 'No questions are downloaded'],
+  nothingHelp: [
+    'কোনো বিষয় বা প্রশ্নপত্র নামিয়ে রাখলে ইন্টারনেট ছাড়াই পড়তে পারবেন।',
+    'Download a subject or a paper to study it with no connection.',
+  ],
+  deleteAll: ['সব প্রশ্ন ও টিপস মুছুন', 'Delete all questions and tips'],
+  deleteAllTitle: ['সব প্রশ্ন ও টিপস মুছবেন?', 'Delete all questions and tips?'],
+  deleteTitle: ['{{name}} মুছবেন?', 'Delete {{name}}?'],
+  deleteHelp: [
+    'আপনার স্কোর, ভুল ও বুকমার্ক থেকে যাবে। পরে আবার ডাউনলোড করতে পারবেন।',
+    'Your scores, mistakes and bookmarks stay. You can download again later.',
+  ],
+} satisfies Phrases;
