@@ -17,6 +17,7 @@ import { tidyEmbedded } from './db/upkeep';
 import { domains } from './domains';
 import { guardRoutes } from './http/access';
 import type { Api } from './http/api';
+import { requirePlainInput } from './http/plainInput';
 import { Problem, sendProblem } from './http/problem';
 import { webApp } from './http/webApp';
 import { dropLapsedAllowances } from './limits/allowances';
@@ -70,6 +71,7 @@ export async function startServer(
   await app.register(webApp, { prefix: '/app' });
   await app.register(async (api: Api) => {
     guardRoutes(api, services);
+    api.addHook('preValidation', requirePlainInput);
     for (const addRoutes of domains) await addRoutes(api, services);
   });
 

@@ -49,6 +49,8 @@ const schema = z
     error: 'must be set together',
   });
 
+export const SETTING_NAMES = Object.keys(schema.shape);
+
 export type Settings = z.infer<typeof schema>;
 
 /** An empty value counts as unset. Throws with the name of each bad setting, never its value. */

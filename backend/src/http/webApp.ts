@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import fastifyStatic from '@fastify/static';
@@ -10,6 +11,8 @@ const HAS_CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
 
 /** The browser build, under /app. */
 export async function webApp(app: FastifyInstance): Promise<void> {
+  // In development and in server tests the API runs without it.
+  if (!existsSync(paths.webApp)) return;
   await app.register(fastifyStatic, {
     root: paths.webApp,
     preCompressed: true,

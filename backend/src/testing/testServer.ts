@@ -9,7 +9,7 @@ import { readSettings } from '../config/settings';
 import { openDatabase, type Db } from '../db/database';
 import { startServer, type RunningServer } from '../server';
 import { loadStarterBank } from '../starter/load';
-import { scratchStorage } from './scratchStorage';
+import { scratchStorage, type ScratchStorage } from './scratchStorage';
 import { smallBank } from './smallBank';
 
 export interface MovableClock extends Clock {
@@ -44,6 +44,8 @@ export interface TestServer extends RunningServer {
   /** Stops answering, as if the machine were off, until `resume` on the same port. */
   pause(): Promise<void>;
   resume(): Promise<void>;
+  /** Closes, but leaves its data for another process to open and then remove. */
+  handOver(): Promise<ScratchStorage>;
 }
 
 function movableClock(): MovableClock {
@@ -89,6 +91,11 @@ export async function startTestServer({
   const clock = movableClock();
   let server = await startServer(settings, database, clock);
   const { url, services } = server;
+  async function handOver(): Promise<ScratchStorage> {
+    await server.close();
+    await database.close();
+    return storage;
+  }
   return {
     ...{ url, services, db, clock },
     call: callerFor(url),
@@ -103,10 +110,7 @@ export async function startTestServer({
     async resume() {
       server = await startServer({ ...settings, PORT: Number(new URL(url).port) }, database, clock);
     },
-    async close() {
-      await server.close();
-      await database.close();
-      storage.remove();
-    },
+    handOver,
+    close: () => handOver().then(storage.remove),
   };
 }

@@ -1,6 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+
 import { expect, test } from 'vitest';
 
-import { readSettings } from '../settings';
+import { paths } from '../../paths';
+import { readSettings, SETTING_NAMES } from '../settings';
 
 test('the defaults serve this machine only, with nobody an editor', () => {
   expect(readSettings({ PORT: '' })).toMatchObject({
@@ -23,4 +27,10 @@ test.each([
 ])('a bad %s is named, without its value', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(name);
   expect(() => readSettings({ [name]: value })).not.toThrow(value);
+});
+
+test('.env.example lists every setting, at its default', () => {
+  const example = parseEnv(readFileSync(`${paths.root}/.env.example`, 'utf8'));
+  expect(Object.keys(example).sort()).toEqual(SETTING_NAMES.toSorted());
+  expect(readSettings(example)).toEqual(readSettings({}));
 });

@@ -2,6 +2,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { openSession } from '../../accounts/sessions';
 import { addAiSet } from '../../sync/changes';
+import { listRoutes, sample } from '../../testing/openApi';
 import { attemptOf, editQuestion } from '../../testing/records';
 import { callerFor, startTestServer, type TestServer } from '../../testing/testServer';
 
@@ -16,20 +17,6 @@ let server: TestServer;
 let owner;
 let routes;
 let ids;
-
-/** A value that fits a JSON schema, with `id` wherever free text is allowed. */
-function sample(schema, id) {
-  const { type, format, anyOf, oneOf, properties = {}, items, minItems, minimum } = schema;
-  if (schema.enum) return schema.enum[0];
-  if (anyOf ?? oneOf) return sample((anyOf ?? oneOf)[0], id);
-  if (type === 'string') return format === 'date-time' ? new Date().toISOString() : id;
-  if (type === 'integer' || type === 'number') return Math.max(minimum ?? 0, 0);
-  if (type === 'array') return Array.from({ length: minItems || 1 }, () => sample(items ?? {}, id));
-  if (type === 'boolean') return true;
-  return Object.fromEntries(
-    Object.entries(properties).map(([name, each]) => [name, sample(each, id)]),
-  );
-}
 
 /** Calls every route with every id, and gives what came back. */
 async function walk(newCaller) {
@@ -87,17 +74,7 @@ beforeAll(async () => {
     'chapter-phy1-02',
   ];
 
-  const { paths } = (await server.call('GET', '/openapi.json')).body;
-  const deletesAccount = ({ method, path }) => Number(method === 'DELETE' && path === '/me');
-  routes = Object.entries(paths)
-    .flatMap(([path, methods]) =>
-      Object.entries(methods).map(([method, about]) => ({
-        ...about,
-        path,
-        method: method.toUpperCase(),
-      })),
-    )
-    .sort((a, b) => deletesAccount(a) - deletesAccount(b));
+  routes = await listRoutes(server.call);
 });
 afterAll(() => server.close());
 
