@@ -40,7 +40,8 @@ test('every route survives hostile input from an editor, in capped memory', asyn
   const routes = await listRoutes(seeded.call);
   const tokens = [];
   // One for each route, since some of them end the session.
-  for (const _ of routes) tokens.push(await openSession(seeded.db, candidate.id, Date.now()));
+  while (tokens.length < routes.length)
+    tokens.push(await openSession(seeded.db, candidate.id, Date.now()));
   const storage = await seeded.handOver();
   const server = await startServerProcess({
     ...storage.env,
