@@ -1,13 +1,11 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { router, useLocalSearchParams } from 'expo-router';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { QuestionPage } from '@/components/quiz/QuestionPage';
 import { pack, question, questions, sit } from '@/db/__tests__/fixtures';
 import { installPack } from '@/db/bank/packs';
 import { getDatabase } from '@/db/instance';
 import { queryClient, refreshTopics } from '@/hooks/queryClient';
-import { LocaleContext, LOCALES } from '@/i18n';
 
 import { BookmarksScreen } from '../bookmarks/BookmarksScreen';
 import { MistakesScreen } from '../mistakes/MistakesScreen';
@@ -15,6 +13,7 @@ import { PracticeScreen } from '../practice/PracticeScreen';
 import { SubjectScreen } from '../practice/SubjectScreen';
 import { QuizScreen } from '../quiz/QuizScreen';
 import { ResultScreen } from '../quiz/ResultScreen';
+import { pass, show } from './show';
 
 jest.mock('@/db/connect', () => require('@/db/__tests__/connectInMemory'));
 jest.mock('@/lib/newId', () => ({ newId: require('node:crypto').randomUUID }));
@@ -49,18 +48,6 @@ beforeAll(async () => {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => queryClient.clear());
 
-function show(Screen, params = {}, language = 'en') {
-  useLocalSearchParams.mockReturnValue(params);
-  render(
-    <QueryClientProvider client={queryClient}>
-      <LocaleContext value={LOCALES[language]}>
-        <Screen />
-      </LocaleContext>
-    </QueryClientProvider>,
-  );
-}
-
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const open = (chosen, plan) => sit(db, chosen, { at: Date.now(), finish: false, ...plan });
 
 test('Practice lists the subjects in Bangla', async () => {
