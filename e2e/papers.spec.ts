@@ -197,6 +197,8 @@ test.describe('with real questions', () => {
       await starting('Test College').click();
       await page.getByTestId('paper-y2019').waitFor();
       await inspect('4-years');
+      await starting('(Get all|সবগুলো)').click();
+      await expect(control(page, 'img', t('bank.downloaded'))).toHaveCount(3);
       await page.getByTestId('paper-y2019').click();
       await starting(t('bank.read')).waitFor();
       await inspect('5-paper');

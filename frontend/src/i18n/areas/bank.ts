@@ -42,6 +42,7 @@ export const bank = {
   best: ['সেরা {{score}}', 'Best {{score}}'],
   downloaded: ['ডাউনলোড করা আছে', 'Downloaded'],
   download: ['ডাউনলোড করুন ({{size}})', 'Download ({{size}})'],
+  downloadAll: ['সবগুলো ({{size}})', 'Get all ({{size}})'],
   downloadPaper: ['{{name}} ডাউনলোড করুন ({{size}})', 'Download {{name}} ({{size}})'],
   notDownloaded: [
     'এই প্রশ্নপত্রটি ফোনে নেই। ইন্টারনেটে একবার ডাউনলোড করলে পরে অফলাইনেও চলবে।',

@@ -106,7 +106,7 @@ test('reading keeps the unscored slots, and a cancelled question shows no key', 
 test('a mock for an editor’s institution follows its newest paper, with other questions each time', async () => {
   show(ExamScreen, { examId: 'sust-a' });
   const draws = [];
-  for (const _ of [1, 2]) {
+  while (draws.length < 2) {
     fireEvent.press(await screen.findByText('New mock'));
     const { attempt, items } = await started('Start · 20 min');
     expect(attempt).toMatchObject({ refId: 'mock-sust', total: 8, marks: { markPerQ: 2 } });

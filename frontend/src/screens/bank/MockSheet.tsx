@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 
 import { subjectEmblem } from '@/components/emblems';
 import { Button, Column, ListRow, Notice, Sheet, Skeleton, Text } from '@/components/ui';
-import { useLocalMutation } from '@/hooks/useLocalQuery';
+import { startDownloads } from '@/downloads/queue';
+import { bytesOf } from '@/downloads/selection';
 import { useMockPlan, useStartMock, type MockPlan } from '@/hooks/useMock';
-import { downloadPack } from '@/hooks/usePacks';
 import { useLocale } from '@/i18n';
 import { openQuiz } from '@/lib/quizRoutes';
 
+import { DownloadProgress } from '../downloads/DownloadProgress';
+import { useDownloading } from './usePaperDownload';
 import { useShareName } from './useShareName';
 import { paperFailure } from './wording';
 
@@ -22,10 +24,7 @@ function Actions({ shelf, plan, onClose }: MockSheetProps & { plan: MockPlan }):
   const { t, format, failure } = useLocale();
   const { size, wanted, minutes, missing } = plan;
   const start = useStartMock(shelf);
-  const download = useLocalMutation(async () => {
-    for (const { packId } of missing) await downloadPack(packId);
-  });
-  const error = start.error ?? download.error;
+  const downloading = useDownloading();
   const full = size === wanted;
   const begin = (): void =>
     start.mutate(undefined, {
@@ -36,18 +35,18 @@ function Actions({ shelf, plan, onClose }: MockSheetProps & { plan: MockPlan }):
     });
   return (
     <>
-      {error && <Notice tone="wrong" message={failure(error)} />}
+      {start.error && <Notice tone="wrong" message={failure(start.error)} />}
       {!full && missing.length === 0 && <Notice tone="neutral" message={t('bank.mockLacking')} />}
-      {missing.length > 0 && (
+      {downloading && <DownloadProgress />}
+      {!downloading && missing.length > 0 && (
         <Button
           icon={Download}
           variant={full ? 'soft' : 'primary'}
           label={t('bank.mockDownload', {
             count: missing.length,
-            size: format.bytes(missing.reduce((sum, { packBytes }) => sum + packBytes, 0)),
+            size: format.bytes(bytesOf(missing)),
           })}
-          busy={download.isPending}
-          onPress={() => download.mutate()}
+          onPress={() => startDownloads(missing)}
         />
       )}
       {size > 0 && (

@@ -16,10 +16,11 @@ import { useLocale } from '@/i18n';
 import { paperName } from '@/lib/paperName';
 import { openQuiz } from '@/lib/quizRoutes';
 
+import { DownloadProgress } from '../downloads/DownloadProgress';
 import { FormatBanner } from './FormatBanner';
 import { RoutePaper } from './FromCatalog';
 import { Sittings } from './Sittings';
-import { usePaperDownload } from './usePaperDownload';
+import { useDownloading, usePaperDownload } from './usePaperDownload';
 import { modelName, paperFailure } from './wording';
 
 function Heading({ paper }: { paper: CatalogPaper }): ReactElement {
@@ -68,12 +69,14 @@ function Paper({ paper }: { paper: CatalogPaper }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const start = useStartPaper(paper);
+  const downloading = useDownloading();
   const begin = (mode: QuizMode): void => start.mutate(mode, { onSuccess: openQuiz });
   return (
     <Screen
       title={paperName(paper, locale)}
       footer={
         <>
+          {downloading && <DownloadProgress />}
           {start.error && <Notice tone="wrong" message={paperFailure(start.error, locale)} />}
           <Button
             icon={Timer}

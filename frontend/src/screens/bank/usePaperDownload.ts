@@ -1,8 +1,7 @@
 import type { CatalogPaper } from '@medha/core/bank/catalog';
 
-import { useFailureToast } from '@/hooks/useFailureToast';
-import { useLocalMutation } from '@/hooks/useLocalQuery';
-import { downloadPack, useInstalledPacks } from '@/hooks/usePacks';
+import { startDownloads, useDownloads } from '@/downloads/queue';
+import { useInstalledPacks } from '@/hooks/usePacks';
 
 interface PaperDownload {
   downloaded: boolean;
@@ -10,12 +9,15 @@ interface PaperDownload {
   download: () => void;
 }
 
-export function usePaperDownload({ packId }: CatalogPaper): PaperDownload {
-  const onError = useFailureToast();
-  const { mutate, isPending } = useLocalMutation(() => downloadPack(packId));
+/** Whether there is progress, or a failure, to show. */
+export const useDownloading = (): boolean => useDownloads(({ pending }) => pending.length > 0);
+
+export function usePaperDownload(paper: CatalogPaper): PaperDownload {
   return {
-    downloaded: useInstalledPacks().data?.some(({ id }) => id === packId) ?? false,
-    busy: isPending,
-    download: () => mutate(undefined, { onError }),
+    downloaded: useInstalledPacks().data?.some(({ id }) => id === paper.packId) ?? false,
+    busy: useDownloads(
+      ({ pending, failure }) => !failure && pending.some(({ packId }) => packId === paper.packId),
+    ),
+    download: () => startDownloads([paper]),
   };
 }
