@@ -19,9 +19,10 @@ const FROM_SOURCE = ['--import', 'tsx', path.join(paths.root, 'backend/src/cli/m
 export async function startServerProcess(
   env: Record<string, string | undefined>,
   nodeArguments: string[] = FROM_SOURCE,
+  cwd: string = path.join(paths.root, 'backend'),
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, nodeArguments, {
-    cwd: path.join(paths.root, 'backend'),
+    cwd,
     env: { PATH: process.env.PATH, PORT: '0', AUTO_TOURNAMENTS: 'off', ...env },
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
   });
