@@ -37,7 +37,8 @@ export const downloads = {
   ],
   kept: ['আগে যা নামানো ছিল, সব ঠিক আছে।', 'What you already had is safe.'],
   used: ['{{size}} জায়গা নিয়েছে', '{{size}} used'],
-  usedHelp: ['প্রশ্ন, টিপস ও আপনার অনুশীলনের ইতিহাস', 'Questions, tips and your history'],
+  usedHelp: ['প্রশ্ন, টিপস, বই ও অনুশীলনের ইতিহাস', 'Questions, tips, books and your history'],
+  books: ['গাইড বই', 'Guide books'],
   nothing: ['কোনো প্রশ্ন ডাউনলোড করা নেই', 'No questions are downloaded'],
   nothingHelp: [
     'কোনো বিষয় বা প্রশ্নপত্র নামিয়ে রাখলে ইন্টারনেট ছাড়াই পড়তে পারবেন।',

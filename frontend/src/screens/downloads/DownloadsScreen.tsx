@@ -4,7 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Target from 'lucide-react-native/icons/target';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import {
   Button,
@@ -27,7 +27,8 @@ import {
   toFetch,
   type Installed,
 } from '@/downloads/selection';
-import { useCatalog } from '@/hooks/useCatalog';
+import { useSavedBooks } from '@/hooks/useBooks';
+import { recheckCatalog, useCatalog } from '@/hooks/useCatalog';
 import { useFailureToast } from '@/hooks/useFailureToast';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useDeletePack, useInstalledPacks } from '@/hooks/usePacks';
@@ -36,6 +37,7 @@ import { useLocale } from '@/i18n';
 import { confirm } from '@/store/confirmation';
 
 import { DownloadProgress } from './DownloadProgress';
+import { SavedBooks } from './SavedBooks';
 import { ShelfCard } from './ShelfCard';
 import { paperShelves, savedShelves, subjectShelves } from './shelves';
 
@@ -93,12 +95,15 @@ function Updates({ catalog, installed }: BankProps): ReactNode {
 function StorageUsed(): ReactNode {
   const { t, format } = useLocale();
   const bytes = useLocalQuery(['packs', 'history'], ['stored-bytes'], storedBytes).data;
+  const books = useSavedBooks().data ?? [];
   if (bytes === undefined) return null;
   return (
     <ListRow
       icon={HardDrive}
       tone="neutral"
-      title={t('downloads.used', { size: format.bytes(bytes) })}
+      title={t('downloads.used', {
+        size: format.bytes(books.reduce((sum, book) => sum + book.sizeBytes, bytes)),
+      })}
       subtitle={t('downloads.usedHelp')}
     />
   );
@@ -147,6 +152,7 @@ function Shelves({ catalog, installed }: BankProps): ReactElement {
             onChange={setTab}
           />
           {saved && <StorageUsed />}
+          {saved && <SavedBooks />}
         </>
       }
       empty={
@@ -186,6 +192,10 @@ export function DownloadsScreen(): ReactElement {
   const catalogQuery = useCatalog();
   const packsQuery = useInstalledPacks();
   const active = useDownloads(({ pending }) => pending.length > 0);
+  // A pack that was newer than the stored catalog would otherwise look outdated.
+  useEffect(() => {
+    if (!active) void recheckCatalog(0);
+  }, [active]);
   return (
     <Screen title={t('downloads.title')} scroll={false} footer={active && <DownloadProgress />}>
       <Loaded inset query={catalogQuery}>
