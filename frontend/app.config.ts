@@ -15,6 +15,10 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    // Records come back by sync, and the token must stay on the phone.
+    allowBackup: false,
+    // Without it, Android 12 and later may hold a reminder until the tournament has begun.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       backgroundColor: BRAND,
       foregroundImage: './assets/mark.png',
@@ -23,12 +27,15 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'bn', favicon: './assets/icon.png' },
   plugins: [
+    // First, so that it has the last word.
+    './plugins/phonePermissions',
     // In a browser each route's code is fetched when it is first opened.
     ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',
     'expo-localization',
+    ['expo-notifications', { icon: './assets/mark.png', color: BRAND }],
     'expo-sqlite',
     '@config-plugins/react-native-pdf',
   ],
