@@ -19,6 +19,7 @@ import {
 } from '@/components/ui';
 import type { QuizSession } from '@/db/attempts/types';
 import type { QuizControls } from '@/hooks/quizRun';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useKeys } from '@/hooks/useKeys';
 import { useLocale } from '@/i18n';
 import { space } from '@/theme';
@@ -52,6 +53,7 @@ export function RunningQuiz({ session, controls, notice }: RunningQuizProps): Re
   // Studied answers are final already, so with none left there is nothing to confirm.
   const submit = attempt.mode === 'study' && unanswered === 0 ? finish : () => setSheet('submit');
 
+  useBackButton(() => setSheet('leave'));
   useKeys((key) => {
     const option = item.optionOrder[Number(toAsciiDigits(key)) - 1];
     if (option !== undefined) choose(option);

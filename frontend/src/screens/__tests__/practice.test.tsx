@@ -1,10 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { BackHandler, Platform } from 'react-native';
 
 import { QuestionPage } from '@/components/quiz/QuestionPage';
 import { pack, question, questions, sit } from '@/db/__tests__/fixtures';
 import { installPack } from '@/db/bank/packs';
 import { getDatabase } from '@/db/instance';
+import { LOCALES } from '@/i18n';
 import { queryClient, refreshTopics } from '@/hooks/queryClient';
 
 import { BookmarksScreen } from '../bookmarks/BookmarksScreen';
@@ -22,6 +24,7 @@ jest.mock('@/components/quiz/QuestionPage', () => ({
   QuestionPage: jest.fn(jest.requireActual('@/components/quiz/QuestionPage').QuestionPage),
 }));
 jest.mock('expo-router', () => ({
+  useIsFocused: () => true,
   router: { push: jest.fn() },
   useLocalSearchParams: jest.fn(),
   Redirect: () => null,
@@ -86,6 +89,15 @@ test('a tournament shows no verdict, even for a question whose key is on the pho
   expect(screen.queryByText(/Right answer|Explanation/)).toBeNull();
   expect(screen.queryByLabelText('Bookmark')).toBeNull();
   await pass(100);
+});
+
+test("Android's back button asks before leaving the Player", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  show(QuizScreen, { attemptId: await open({ q0: null }, { mode: 'test' }) });
+  await screen.findByTestId('option-0');
+  const handled = await act(async () => listen.mock.lastCall?.[1]() ?? false);
+  expect(handled).toBe(Platform.OS === 'android');
+  expect(screen.queryByText(LOCALES.en.t('quiz.leaveTitle')) !== null).toBe(handled);
 });
 
 test('the clock ticks without drawing the question again', async () => {

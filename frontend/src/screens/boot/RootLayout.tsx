@@ -21,6 +21,9 @@ void SplashScreen.preventAutoHideAsync();
 // Google's popup is a second tab, so it hands its answer over before the database is opened.
 maybeCompleteAuthSession();
 
+// From iOS 26 a swipe anywhere goes back. On these screens a swipe turns the page.
+const PAGED_ROUTES = ['quiz/[attemptId]', 'tournament/[id]/play', 'books/[bookId]'];
+
 function App(): ReactElement {
   const colors = useColors();
   useFirstLaunchGuard();
@@ -33,7 +36,11 @@ function App(): ReactElement {
   return (
     <>
       <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          contentStyle: { backgroundColor: colors.page },
+          gestureEnabled: !PAGED_ROUTES.includes(route.name),
+        })}
       />
       <Toaster />
       <ConfirmDialog />
