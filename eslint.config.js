@@ -49,6 +49,17 @@ const restrictPaths = (zones) => ({
   'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
 });
 
+// Node and browsers have these, so no test would notice that a phone's engine may not.
+const NOT_ON_HERMES = [
+  ...['toSorted', 'throwIfAborted', 'isSubsetOf'].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'crypto' },
+].map((use) => ({ ...use, message: 'Hermes may lack it.' }));
+
 const TESTS = ['**/__tests__/**', 'e2e/**'];
 
 export default defineConfig([
@@ -110,6 +121,11 @@ export default defineConfig([
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off',
     },
+  },
+  {
+    files: ['frontend/src/**/*.{ts,tsx}', 'packages/core/src/**/*.ts'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: { 'no-restricted-properties': ['error', ...NOT_ON_HERMES] },
   },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {

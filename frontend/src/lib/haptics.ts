@@ -2,7 +2,11 @@ import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 
 const FEELS = {
-  tap: () => Haptics.selectionAsync(),
+  // On Android, only this kind obeys the phone's switch for touch feedback.
+  tap: () =>
+    Platform.OS === 'android'
+      ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+      : Haptics.selectionAsync(),
   right: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   wrong: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };

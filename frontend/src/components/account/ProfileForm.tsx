@@ -1,7 +1,7 @@
 import { DISTRICT_NAMES, DISTRICTS } from '@medha/core/accounts/districts';
 import type { District } from '@medha/core/accounts/districts';
 import type { User } from '@medha/core/accounts/user';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { Button, Screen, SelectField, TextField } from '@/components/ui';
 import { useSaveProfile } from '@/hooks/useAccount';
@@ -30,10 +30,15 @@ export function ProfileForm({
   const save = useSaveProfile();
   const [edits, setEdits] = useState<{ displayName?: string; district?: District | null }>({});
   const { displayName, district } = { ...user, ...edits };
-  const districts = DISTRICTS.map((value) => ({
-    value,
-    label: language === 'bn' ? DISTRICT_NAMES[value] : value,
-  })).sort((a, b) => a.label.localeCompare(b.label, language));
+  // On Hermes each comparison is a call into the system, too slow to repeat at every keystroke.
+  const districts = useMemo(
+    () =>
+      DISTRICTS.map((value) => ({
+        value,
+        label: language === 'bn' ? DISTRICT_NAMES[value] : value,
+      })).sort((a, b) => a.label.localeCompare(b.label, language)),
+    [language],
+  );
 
   const submit = (): void =>
     save.mutate(edits, {
