@@ -29,9 +29,6 @@ async function loadOrFetch(db: Database, ids: readonly string[]): Promise<Loaded
   return loadQuestions(db, ids);
 }
 
-export const useQuestions = (ids: readonly string[]): UseQueryResult<LoadedQuestions> =>
-  useLocalQuery('questions', ['questions', ids], (db) => loadOrFetch(db, ids));
-
 let batch: { ids: string[]; loaded: Promise<LoadedQuestions> } | null = null;
 
 /** The rows that a list mounts together share one read. */

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { answersOf, attemptHistory, loadSession } from '@/db/attempts/read';
-import type { AttemptSummary, QuizSession } from '@/db/attempts/types';
+import { answersOf, loadSession } from '@/db/attempts/read';
+import type { QuizSession } from '@/db/attempts/types';
 
 import { useLocalQuery } from './useLocalQuery';
 import { fetchMissingTexts } from './useQuestions';
@@ -17,7 +17,3 @@ export const useResult = (attemptId: string): UseQueryResult<QuizSession> =>
     );
     return loadSession(db, owner, attemptId);
   });
-
-/** Finished attempts, newest first. */
-export const useAttemptHistory = (limit: number): UseQueryResult<AttemptSummary[]> =>
-  useLocalQuery('history', ['attempts', limit], (db, owner) => attemptHistory(db, owner, limit));

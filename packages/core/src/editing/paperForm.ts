@@ -35,5 +35,3 @@ export const paperFormSchema = z.safeExtend(paperDetailsSchema, {
   published: z._default(z.boolean(), false),
   slots: z._default(slotsSchema, []),
 });
-
-export type PaperForm = z.output<typeof paperFormSchema>;
