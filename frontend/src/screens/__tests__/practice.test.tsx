@@ -6,8 +6,8 @@ import { QuestionPage } from '@/components/quiz/QuestionPage';
 import { pack, question, questions, sit } from '@/db/__tests__/fixtures';
 import { installPack } from '@/db/bank/packs';
 import { getDatabase } from '@/db/instance';
-import { LOCALES } from '@/i18n';
 import { queryClient, refreshTopics } from '@/hooks/queryClient';
+import { LOCALES } from '@/i18n';
 
 import { BookmarksScreen } from '../bookmarks/BookmarksScreen';
 import { MistakesScreen } from '../mistakes/MistakesScreen';
