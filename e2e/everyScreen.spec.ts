@@ -1,7 +1,7 @@
 import { addTournament } from '../backend/src/testing/arena';
 import { starterBank } from '../backend/src/testing/smallBank';
 import { signIn } from './support/account';
-import { accessProblems, shoot } from './support/app';
+import { accessProblems, control, shoot, translatorFor } from './support/app';
 import { expect, test } from './support/fixtures';
 
 // The screens that an address opens. Those that only a flow reaches are checked in its own test.
@@ -37,6 +37,9 @@ for (const language of ['bn', 'en'] as const) {
           await app.setViewportSize({ width: 360, height: 740 });
           await app.goto(`${server.url}/app/${address}`, { waitUntil: 'networkidle' });
           await app.getByRole('heading').first().waitFor();
+          await expect(
+            control(app, 'progressbar', translatorFor(language)('common.loading')),
+          ).toHaveCount(0);
           await shoot(app, `screen-${address.replaceAll('/', '-') || 'home'}-${language}`);
           await app.setViewportSize({ width: 320, height: 640 });
           expect.soft(await accessProblems(app), address).toEqual([]);

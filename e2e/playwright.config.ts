@@ -5,6 +5,7 @@ import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './support/chromium';
 
 export default defineConfig({
+  globalSetup: '../backend/src/testing/blankDatabase.ts',
   fullyParallel: true,
   workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: Boolean(process.env.CI),
