@@ -93,6 +93,6 @@ test('the tour: practice, a live rank, a paper offline and an import', async ({
   const editor = await newVisitor(browser, 'editor@example.com');
   await button(editor, /^Editor/).click();
   await expect(button(editor, /^Import/)).toBeVisible();
-  await pasteAndPublish(editor, demo.url, 'Dynamics');
+  await pasteAndPublish(editor, demo.url, 'Newtonian Mechanics');
   await editor.close();
 });

@@ -201,7 +201,7 @@ test.describe('in Bangla', () => {
     await shoot(app, 'tournament-home-bn');
     await control(app, 'tab', t('common.tournaments')).click();
     await shoot(app, 'tournament-list-bn');
-    await text(app, title).last().click();
+    await button(app, new RegExp(title)).click();
     await expect(text(app, '৬১ জনের মধ্যে')).toBeVisible();
     await shoot(app, 'tournament-rank-bn');
     await button(app, t('tournament.leaderboard')).click();
