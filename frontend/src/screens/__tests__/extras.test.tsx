@@ -24,6 +24,8 @@ jest.mock('@/db/connect', () => require('@/db/__tests__/connectInMemory'));
 jest.mock('@/lib/newId', () => ({ newId: require('node:crypto').randomUUID }));
 jest.mock('@/api/bank', () => ({ fetchCatalog: async () => ({ catalog: mockCatalog }) }));
 jest.mock('react-native-pdf', () => 'Pdf');
+// The Android preset has no stand-in for this native module.
+jest.mock('expo-notifications/build/setNotificationChannelAsync', () => ({}));
 jest.mock('expo-router', () => ({
   router: { push: jest.fn(), navigate: jest.fn() },
   useLocalSearchParams: () => ({ bookId: 'notes' }),
